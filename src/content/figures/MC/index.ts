@@ -1,0 +1,3 @@
+import type { FigureSet } from '@/types/figure';
+
+export const figures: FigureSet = {};

@@ -1,0 +1,3 @@
+export function choiceLetter(index: number): string {
+  return 'ABCDE'.charAt(index);
+}
