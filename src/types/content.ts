@@ -42,3 +42,25 @@ export interface Lesson {
   example: { passage?: string; problem: string; steps: string[]; answer: string };
   trap: string;
 }
+
+export const FORM_IDS = ['A', 'B', 'C'] as const;
+export type FormId = (typeof FORM_IDS)[number];
+
+export interface ExamForm {
+  id: FormId;
+  questionIds: string[];
+  durationSec: number;
+}
+
+/** Each subtest's share of the real test, and its questions and minutes there. */
+export type Blueprint = Record<Domain, { weight: number; examCount: number; minutes: number }>;
+
+/** The content that the study rules are handed. */
+export interface Bank {
+  blueprint: Blueprint;
+  form: (id: FormId) => ExamForm;
+  inDomain: (domain: Domain) => Question[];
+  find: (id: string) => Question | undefined;
+  /** The questions with these ids, skipping any that the bank no longer has. */
+  findAll: (ids: string[]) => Question[];
+}

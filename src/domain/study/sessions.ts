@@ -1,0 +1,88 @@
+import type { Bank, Question } from '@/types/content';
+import type { Attempt, Choice, Session, Study, Timestamp } from '@/types/study';
+
+import { extendHistory } from './history';
+import { updateMistakes } from './mistakes';
+
+/** What a change to the study record needs from outside it. */
+export interface Context {
+  bank: Bank;
+  now: Timestamp;
+  newId: () => string;
+}
+
+export type SessionPlan = Pick<Session, 'mode' | 'questionIds' | 'formId' | 'topic' | 'deadlineAt'>;
+
+export function newSession(plan: SessionPlan, { now, newId }: Context): Session {
+  return {
+    id: newId(),
+    ...plan,
+    currentIndex: 0,
+    status: 'active',
+    startedAt: now,
+    flagged: [],
+    scoreCorrect: 0,
+  };
+}
+
+export function findSession(sessions: Session[], id: string): Session | undefined {
+  return sessions.findLast((session) => session.id === id);
+}
+
+export function activeSessions(sessions: Session[]): Session[] {
+  return sessions.filter(({ status }) => status === 'active');
+}
+
+export function activeExam(sessions: Session[]): Session | undefined {
+  return activeSessions(sessions).find(({ mode }) => mode === 'exam');
+}
+
+export function submittedExams(sessions: Session[]): Session[] {
+  return sessions.filter(({ mode, status }) => mode === 'exam' && status === 'submitted');
+}
+
+export function attemptsIn(attempts: Attempt[], sessionId: string): Attempt[] {
+  return attempts.filter((attempt) => attempt.sessionId === sessionId);
+}
+
+export function isOverdue({ deadlineAt }: Session, now: Timestamp): boolean {
+  return deadlineAt !== undefined && Date.parse(now) >= Date.parse(deadlineAt);
+}
+
+export function replaceSession(study: Study, session: Session): Study {
+  const sessions = study.sessions.slice();
+  sessions[sessions.findLastIndex(({ id }) => id === session.id)] = session;
+  return { ...study, sessions };
+}
+
+/** Answers already given stay; an exam's choices were never answers, and go. */
+export function abandoned(session: Session): Session {
+  return { ...session, status: 'abandoned', choices: undefined };
+}
+
+/** With no choice, the question was left blank, which is wrong. */
+export function grade(
+  session: Session,
+  question: Question,
+  choice: Choice | undefined,
+  { now, newId }: Context,
+): Attempt {
+  return {
+    id: newId(),
+    questionId: question.id,
+    sessionId: session.id,
+    chosenIndex: choice?.index ?? null,
+    correct: choice?.index === question.correctIndex,
+    answeredAt: choice?.at ?? now,
+    timeMs: choice?.timeMs ?? 0,
+  };
+}
+
+export function recordAttempts(study: Study, attempts: Attempt[], bank: Bank): Study {
+  return {
+    ...study,
+    attempts: study.attempts.concat(attempts),
+    history: extendHistory(study.history, attempts, bank),
+    mistakes: updateMistakes(study.mistakes, attempts),
+  };
+}
