@@ -1,3 +1,6 @@
 import type { FigureSet } from '@/types/figure';
 
-export const figures: FigureSet = {};
+import { barFigures } from './bars';
+import { measureFigures } from './measures';
+
+export const figures: FigureSet = { ...barFigures, ...measureFigures };
