@@ -1,3 +1,11 @@
 import type { FigureSet } from '@/types/figure';
 
-export const figures: FigureSet = {};
+import { earthScienceFigures } from './earth-science';
+import { lifeScienceFigures } from './life-science';
+import { physicalScienceFigures } from './physical-science';
+
+export const figures: FigureSet = {
+  ...lifeScienceFigures,
+  ...physicalScienceFigures,
+  ...earthScienceFigures,
+};
