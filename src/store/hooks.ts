@@ -1,7 +1,9 @@
 import { createContext, use, type Context } from 'react';
 import { useStore } from 'zustand';
 
+import { findSession } from '@/domain/study/sessions';
 import type { Services } from '@/lib/services';
+import type { Profile, Session } from '@/types/study';
 
 import type { Actions, StudyState, StudyStore } from './study-store';
 
@@ -26,6 +28,15 @@ export function useStudy(): StudyState {
 /** One part of the state. The component redraws only when that part changes. */
 export function useStudyPart<Part>(select: (state: StudyState) => Part): Part {
   return useStore(useStudyStore().state, select);
+}
+
+/** A screen that is given a session's id outlives that session only when progress is reset. */
+export function useSession(id: string): Session | undefined {
+  return useStudyPart(({ sessions }) => findSession(sessions, id));
+}
+
+export function useProfile(): Profile {
+  return useStudyPart(({ profile }) => profile);
 }
 
 export function useActions(): Actions {

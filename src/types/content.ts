@@ -3,6 +3,7 @@ export const DOMAINS = ['GS', 'AR', 'WK', 'PC', 'MK', 'EI', 'AI', 'SI', 'MC', 'A
 export type Domain = (typeof DOMAINS)[number];
 
 export const AFQT_DOMAINS: readonly Domain[] = ['AR', 'MK', 'WK', 'PC'];
+export const TECHNICAL_DOMAINS = DOMAINS.filter((domain) => !AFQT_DOMAINS.includes(domain));
 
 export interface Question {
   id: string;

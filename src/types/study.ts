@@ -65,6 +65,8 @@ export interface Bookmark {
   createdAt: Timestamp;
 }
 
+export type ReviewList = 'mistakes' | 'bookmarks';
+
 export interface ScoreSheet {
   date: Day;
   scores: StandardScores;
@@ -120,8 +122,8 @@ export interface History {
   fresh: Results<Domain>;
   /** The fresh results when estimates first opened. */
   firstFresh?: Results<Domain>;
-  /** For each question answered, its latest answer's place in the log and its time in ms. */
-  seen: ReadonlyMap<string, { order: number; time: number }>;
+  /** For each question answered, its latest answer's place in the log, time in ms and choice. */
+  seen: ReadonlyMap<string, { order: number; time: number; chosenIndex: number }>;
   answersByDay: Partial<Record<Day, number>>;
   readinessByDay: Partial<Record<Day, number>>;
 }

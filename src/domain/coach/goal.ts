@@ -1,10 +1,13 @@
-import type { Branch, Job, Requirement, Route, Scales } from '@/types/scores';
+import type { Branch, Job, Route, Scales } from '@/types/scores';
 import type { Profile } from '@/types/study';
 
+import type { Estimate } from '../scores/estimate';
 import { afqtFloor, routesTo } from '../scores/jobs';
+import { feeds, type Feed } from '../scores/line-score';
+import { judgeBy, linesThatMatter } from '../scores/verdict';
 
 export type Goal = { routes: Route[] } & (
-  { kind: 'job'; job: Job } | { kind: 'score' | 'minimum'; requirement: Requirement }
+  { kind: 'job'; job: Job } | { kind: 'score' | 'minimum'; job?: undefined }
 );
 
 export function targetJob({ targetJobCode }: Profile, branch: Branch | undefined): Job | undefined {
@@ -17,13 +20,15 @@ export function goalOf(profile: Profile, branch: Branch | undefined, scales: Sca
   const line = [scales.afqt, ...(branch?.lines ?? [])].find(
     ({ code }) => code === scoreGoal?.lineCode,
   );
-  if (scoreGoal && line) {
-    const requirement = { line, min: scoreGoal.min };
-    return { kind: 'score', requirement, routes: [[requirement]] };
-  }
+  if (scoreGoal && line) return { kind: 'score', routes: [[{ line, min: scoreGoal.min }]] };
   const floor = afqtFloor(branch, hasGed, scales);
   const job = targetJob(profile, branch);
   return job
     ? { kind: 'job', job, routes: routesTo(job, floor) }
-    : { kind: 'minimum', requirement: floor, routes: [[floor]] };
+    : { kind: 'minimum', routes: [[floor]] };
+}
+
+/** The subtests to work on for a goal, heaviest first. */
+export function leversOf({ routes }: Goal, estimate: Estimate, scales: Scales): Feed[] {
+  return feeds(linesThatMatter(judgeBy(estimate, scales)(routes)), scales);
 }

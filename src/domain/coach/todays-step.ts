@@ -4,9 +4,9 @@ import type { Day, Session, SessionMode, Study } from '@/types/study';
 
 import type { Feed } from '../scores/line-score';
 import { listed } from '../study/access';
-import { countdown, dayOf, daysBetween } from '../study/days';
+import { countdown, daysBetween } from '../study/days';
 import { MIN_ATTEMPTS } from '../study/readiness';
-import { activeExam } from '../study/sessions';
+import { activeExam, endDay } from '../study/sessions';
 import { bestTopic, type TopicRef } from './best-topic';
 
 const MISTAKE_PILE = 10;
@@ -26,12 +26,8 @@ export type Step =
   | { kind: 'done' };
 
 /** Whether a session is of a kind that the coach sets, whoever started it. */
-function isStep({ mode, topic }: Session): boolean {
+export function isStep({ mode, topic }: Session): boolean {
   return topic !== undefined || ['placement', 'mistakes', 'rehearsal', 'exam'].includes(mode);
-}
-
-function endDay({ endedAt, startedAt }: Session): Day {
-  return dayOf(endedAt ?? startedAt);
 }
 
 function timedStep({ profile, sessions }: Study, steps: Session[], today: Day): Step | undefined {

@@ -23,6 +23,8 @@ export interface Estimate {
   /** Unrounded, with VE and AS. */
   standard: StandardScores;
   accuracy: DomainNumbers;
+  /** Accuracy on the answers themselves, where `accuracy` has been filled up. */
+  measured?: DomainNumbers;
   /** Subtests that were filled up for lack of fresh answers, and those of them that have none. */
   thin: Domain[];
   unanswered: Domain[];
@@ -58,6 +60,7 @@ export function practiceEstimate(fresh: Results<Domain>, scales: Scales): Estima
     DOMAINS.filter((domain) => tally(fresh[domain]).total < count);
   return {
     ...fromAccuracy(shares, scales),
+    measured: recordOf(DOMAINS, (domain) => accuracy(tally(fresh[domain]))),
     thin: fewerThan(FULL_READ),
     unanswered: fewerThan(1),
     band: 6,
@@ -119,6 +122,10 @@ export function scoreOn(
     unanswered.length > 0 &&
     feeds([line], scales).every(({ domain }) => unanswered.includes(domain));
   return isGuess ? undefined : lineScore(line, rounded(standard, shift));
+}
+
+export function shownAccuracy(domain: Domain, estimate: Estimate): number | undefined {
+  return (estimate.measured ?? estimate.accuracy)[domain];
 }
 
 export function isEarlyRead(lines: LineScoreDef[], { thin }: Estimate, scales: Scales): boolean {

@@ -3,7 +3,7 @@ import type { Bank } from '@/types/content';
 import type { Scales } from '@/types/scores';
 import type { Day, Session, Study } from '@/types/study';
 
-import { isRetake, ranOutOfTime } from '../study/exam';
+import { ranOutOfTime } from '../study/exam';
 import { MIN_ATTEMPTS } from '../study/readiness';
 import { domainResults, itemResults } from '../study/results';
 import { attemptsIn, submittedExams } from '../study/sessions';
@@ -18,7 +18,7 @@ import {
 
 /** An estimate and what it rests on. */
 export type Source = { estimate: Estimate } & (
-  | { kind: 'exam'; exam: Session; retake: boolean }
+  | { kind: 'exam'; exam: Session }
   | { kind: 'practice'; questions: number }
   | { kind: 'sheet'; date: Day }
 );
@@ -44,7 +44,7 @@ function examSources({ sessions, attempts }: Study, bank: Bank, scales: Scales):
     }
     const estimate = examEstimate(results, scales);
     return {
-      sources: [{ kind: 'exam', exam, retake: isRetake(exam, sessions), estimate }],
+      sources: [{ kind: 'exam', exam, estimate }],
       passedOver,
     };
   }

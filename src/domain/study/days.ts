@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInYear } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -34,4 +35,14 @@ export function countdown(examDate: Day | undefined, today: Day): Countdown {
   const days = daysBetween(today, examDate);
   if (days > 0) return { kind: 'ahead', days };
   return { kind: days === 0 ? 'today' : 'past' };
+}
+
+const MOST_YEARS_AHEAD = 5;
+
+export function examDateError(examDate: Day, today: Day): string | undefined {
+  const days = daysBetween(today, examDate);
+  if (days < 0) return 'Pick today or a later date.';
+  return days <= MOST_YEARS_AHEAD * daysInYear
+    ? undefined
+    : `Pick a date within ${MOST_YEARS_AHEAD} years.`;
 }

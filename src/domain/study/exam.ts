@@ -77,3 +77,7 @@ export function secondsLeft({ deadlineAt }: Session, allowedSec: number, now: nu
   const left = deadlineAt ? Math.ceil((Date.parse(deadlineAt) - now) / 1000) : allowedSec;
   return Math.min(Math.max(left, 0), allowedSec);
 }
+
+export function answeredCount({ questionIds, choices }: Session): number {
+  return questionIds.filter((id) => choices?.[id]).length;
+}

@@ -56,7 +56,7 @@ export function extendHistory(before: History, attempts: Attempt[], bank: Bank):
     const sinceLast = time - (seen.get(questionId)?.time ?? -Infinity);
     if (sinceLast > FRESH_AFTER_DAYS * millisecondsInDay)
       push(history.fresh, question.domain, correct);
-    seen.set(questionId, { order: history.total, time });
+    seen.set(questionId, { order: history.total, time, chosenIndex });
   };
 
   const days = attempts.map(({ answeredAt }) => dayOf(answeredAt));

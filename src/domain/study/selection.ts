@@ -139,10 +139,11 @@ export function pickTopicDrill({ id, domain }: Topic, draw: Draw): Question[] {
   ];
 }
 
-export function pickPlacement({ bank, random }: Draw): Question[] {
+export function pickPlacement({ study, bank, random }: Draw): Question[] {
   return DOMAINS.flatMap((domain) => {
     const free = bank.inDomain(domain).filter((question) => question.free);
-    return sortBy(free, random).slice(0, PLACEMENT_COUNTS[domain]);
+    const unseenFirst = sortBy(free, ({ id }) => Number(study.history.seen.has(id)) + random());
+    return unseenFirst.slice(0, PLACEMENT_COUNTS[domain]);
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Bank, Question } from '@/types/content';
-import type { Attempt, Choice, Session, Study, Timestamp } from '@/types/study';
+import type { Attempt, Choice, Day, Session, Study, Timestamp } from '@/types/study';
 
+import { dayOf } from './days';
 import { extendHistory } from './history';
 import { updateMistakes } from './mistakes';
 
@@ -43,6 +44,10 @@ export function submittedExams(sessions: Session[]): Session[] {
 
 export function attemptsIn(attempts: Attempt[], sessionId: string): Attempt[] {
   return attempts.filter((attempt) => attempt.sessionId === sessionId);
+}
+
+export function endDay({ endedAt, startedAt }: Session): Day {
+  return dayOf(endedAt ?? startedAt);
 }
 
 export function isOverdue({ deadlineAt }: Session, now: Timestamp): boolean {

@@ -1,0 +1,67 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { MascotMessage } from '@/components/mascot/MascotMessage';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen, Scroll } from '@/components/Screen';
+import { NEW_PROFILE } from '@/domain/study/profile';
+import { STEPS } from '@/features/onboarding/steps';
+import { useActions } from '@/store/hooks';
+
+/** The answers are saved only at the end, so Skip leaves them all empty. */
+export function OnboardingScreen(): ReactNode {
+  const { changeSettings, setBranch } = useActions();
+  const [index, setIndex] = useState(0);
+  const [draft, setDraft] = useState(NEW_PROFILE);
+  useEffect(() => {
+    if (index === 0 || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => listener.remove();
+  }, [index]);
+
+  const { content, ...message } = STEPS[index] ?? STEPS[0];
+  const finish = (): void => {
+    const { targetBranch, examDate, reminderOn, reminderTime } = draft;
+    setBranch(targetBranch);
+    changeSettings({ onboarded: true, examDate, reminderOn, reminderTime });
+  };
+  const header = (
+    <>
+      <IconButton
+        icon="arrow-back"
+        label="Back"
+        disabled={index === 0}
+        onPress={() => setIndex(index - 1)}
+      />
+      <ProgressBar share={(index + 1) / STEPS.length} grow />
+      <Button
+        plain
+        tone="neutral"
+        label="Skip"
+        onPress={() => changeSettings({ onboarded: true })}
+      />
+    </>
+  );
+  const last = index === STEPS.length - 1;
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={last ? 'Get started' : 'Continue'}
+          onPress={last ? finish : () => setIndex(index + 1)}
+        />
+      }
+    >
+      <Scroll key={index}>
+        <MascotMessage {...message} />
+        {content(draft, (change) => setDraft((before) => ({ ...before, ...change })))}
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { StorageNotice } from '@/features/notices/StorageNotice';
+import type { Services } from '@/lib/services';
+import { ServicesContext, StoreContext } from '@/store/hooks';
+import { themes } from '@/theme/colors';
+import { ThemeContext } from '@/theme/use-theme';
+
+import { ErrorBoundary } from './shell/ErrorBoundary';
+import { Housekeeping } from './shell/Housekeeping';
+import { Navigation } from './shell/Navigation';
+import { useLaunch } from './shell/use-launch';
+
+/** The whole app. An entry point hands it the services that it runs on. */
+export function Root({ services }: { services: Services }): ReactNode {
+  const store = useLaunch(services);
+  const theme = themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  useEffect(() => void setBackgroundColorAsync(theme.page), [theme]);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <ThemeContext value={theme}>
+          <ServicesContext value={services}>
+            {store && (
+              <StoreContext value={store}>
+                <Housekeeping />
+                <ErrorBoundary>
+                  <Navigation />
+                </ErrorBoundary>
+                <StorageNotice />
+              </StoreContext>
+            )}
+          </ServicesContext>
+        </ThemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { TabTitle } from '@/components/Headers';
+import { MascotMessage } from '@/components/mascot/MascotMessage';
+import { Screen, Scroll } from '@/components/Screen';
+import { MIN_ATTEMPTS } from '@/domain/study/readiness';
+import { GoalCard } from '@/features/coach/GoalCard';
+import { JobsPreview } from '@/features/jobs/JobsPreview';
+import { AfqtCard } from '@/features/scores/AfqtCard';
+import { EarlyReadNote } from '@/features/scores/EarlyReadNote';
+import { LineScores } from '@/features/scores/LineScores';
+import { ScoreLinks } from '@/features/scores/ScoreLinks';
+import { SourceChips } from '@/features/scores/SourceChips';
+import { PassedOverNote, RetestNote } from '@/features/scores/SourceNotes';
+import { useScores, useTarget } from '@/features/scores/use-scores';
+import { useStart } from '@/features/session/use-start';
+import { useStudyPart } from '@/store/hooks';
+
+export function ScoresTab(): ReactNode {
+  const start = useStart();
+  const { source, sources, passedOver } = useScores();
+  const { branch } = useTarget();
+  const answered = useStudyPart(({ history }) => history.total);
+  return (
+    <Screen>
+      <Scroll>
+        <TabTitle title="Scores" />
+        {passedOver && <PassedOverNote exam={passedOver} />}
+        {source ? (
+          <>
+            <SourceChips sources={sources} source={source} />
+            <AfqtCard source={source} />
+            {source.kind === 'sheet' && <RetestNote tested={source.date} />}
+            <EarlyReadNote estimate={source.estimate} />
+            <GoalCard estimate={source.estimate} />
+            <LineScores estimate={source.estimate} />
+            {branch && <JobsPreview branch={branch} estimate={source.estimate} />}
+          </>
+        ) : (
+          <MascotMessage
+            alone
+            pose="think"
+            title={`Answer ${MIN_ATTEMPTS} questions to see estimates.`}
+            hint={`${MIN_ATTEMPTS - answered} to go. Then you will see where you stand and which jobs that opens.`}
+          >
+            <Button label="Take the placement check" onPress={start.placement} />
+          </MascotMessage>
+        )}
+        <ScoreLinks />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+module.exports = require('./platform/config/metro')(__dirname);

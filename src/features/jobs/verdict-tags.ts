@@ -1,0 +1,28 @@
+import type { TagProps } from '@/components/Tag';
+import { needsPsm } from '@/domain/scores/jobs';
+import type { Check, Verdict } from '@/domain/scores/verdict';
+import type { Job } from '@/types/scores';
+
+const MEETS: TagProps = { label: 'meets', tone: 'primary', icon: 'checkmark-circle' };
+const UNKNOWN: TagProps = { label: 'no score yet' };
+
+export function checkTag({ score, shortBy }: Check): TagProps {
+  if (score === undefined) return UNKNOWN;
+  return shortBy > 0
+    ? { label: `short by ${shortBy}`, tone: 'accent', icon: 'trending-up' }
+    : MEETS;
+}
+
+/** Each shortfall has its own tag, since their scales differ. */
+export function verdictTags({ status, checks, close }: Verdict, job?: Job): TagProps[] {
+  if (status === 'unknown') return [UNKNOWN];
+  const shortfalls = checks
+    .filter(({ shortBy }) => shortBy > 0)
+    .map((check) => ({ ...checkTag(check), label: `${check.line.code} ${checkTag(check).label}` }));
+  const meets =
+    job && needsPsm(job) ? { ...MEETS, label: 'meets ASVAB part, also needs PSM' } : MEETS;
+  return [
+    ...(status === 'meets' ? [meets] : shortfalls),
+    ...(close ? [{ label: 'close call' }] : []),
+  ];
+}

@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen, Scroll } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useNav } from '@/hooks/use-nav';
+import { space } from '@/theme/metrics';
+
+import { QuestionView, type QuestionViewProps } from '../question/QuestionView';
+import { ScratchPad } from './ScratchPad';
+
+interface Props extends QuestionViewProps {
+  /** The question's place, from 0, among `total`, of which `answered` are done. */
+  index: number;
+  total: number;
+  answered: number;
+  clock?: ReactNode;
+  footer: ReactNode;
+  /** Drawn over the bottom of the question. */
+  children?: ReactNode;
+}
+
+/** The room in which every session, rehearsal and exam shows its questions. */
+export function Room({
+  index,
+  total,
+  answered,
+  clock,
+  footer,
+  children,
+  question,
+  chosen,
+  graded,
+  onChoose,
+  tools,
+}: Props): ReactNode {
+  const nav = useNav();
+  const [padOpen, setPadOpen] = useState(false);
+  const header = (
+    <>
+      <IconButton icon="close" label="Leave" onPress={nav.goBack} />
+      <ProgressBar share={answered / total} grow />
+      <Text
+        variant="label"
+        role="heading"
+        aria-label={`Question ${index + 1} of ${total}`}
+        muted
+        maxFontSizeMultiplier={1.3}
+        style={styles.count}
+      >
+        {index + 1} / {total}
+      </Text>
+      {clock}
+    </>
+  );
+  const allTools = (
+    <>
+      <IconButton
+        icon="pencil"
+        label="Scratch pad"
+        on={padOpen}
+        disabled={graded}
+        onPress={() => setPadOpen(!padOpen)}
+      />
+      {tools}
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Scroll key={question.id}>
+        <QuestionView
+          question={question}
+          chosen={chosen}
+          graded={graded}
+          onChoose={onChoose}
+          tools={allTools}
+        />
+        {graded && <View style={styles.underSheet} />}
+      </Scroll>
+      <ScratchPad page={question.id} open={padOpen && !graded} onClose={() => setPadOpen(false)} />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { marginLeft: space.xs, marginRight: space.sm },
+  underSheet: { height: 72 },
+});

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+
+import { CONTENT_WIDTH } from '@/theme/metrics';
+
+const TABLET_SHORT_SIDE = 744;
+
+interface Layout {
+  /** A tablet on its side shows the tabs as a rail. */
+  hasRail: boolean;
+  /** The width that content has, in points of text at its normal size. */
+  textRoom: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    hasRail: width > height && height >= TABLET_SHORT_SIDE,
+    textRoom: Math.min(width, CONTENT_WIDTH) / Math.max(fontScale, 1),
+  };
+}
