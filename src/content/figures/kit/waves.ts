@@ -7,6 +7,14 @@ export type Waveform = (cycles: number) => number;
 
 export const sine: Waveform = (cycles: number): number => Math.sin(2 * Math.PI * cycles);
 
+export const square: Waveform = (cycles: number): number => (cycles % 1 < 0.5 ? 1 : -1);
+
+export const sawtooth: Waveform = (cycles: number): number => 2 * ((cycles + 0.5) % 1) - 1;
+
+export const steady: Waveform = (): number => 1;
+
+export const halfWave: Waveform = (cycles: number): number => Math.max(0, sine(cycles));
+
 interface Span {
   width: number;
   amplitude: number;
