@@ -9,7 +9,8 @@ export function memoryStorage(values: Map<string, string>): Storage {
     getAllKeys: async () => [...values.keys()],
     async getItem(key) {
       const value = values.get(key) ?? null;
-      if (value && value.length > READ_LIMIT) throw new Error('Row too big to fit into CursorWindow');
+      if (value && value.length > READ_LIMIT)
+        throw new Error('Row too big to fit into CursorWindow');
       return value;
     },
     setItem: async (key, value) => void values.set(key, value),
