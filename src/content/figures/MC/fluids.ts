@@ -80,7 +80,7 @@ export const fluidFigures: FigureSet = {
       [
         tank({ base: [140, 120], width: 260, height: 84, depth: 58 }),
         ...[0.5, 0.9, 0.2, 0.67].map((sunk, index) =>
-          crate([47 + index * 62, 62 + 42 * sunk], letter(index), 42, 42),
+          crate([47 + index * 62, 62 + 38 * sunk], letter(index), 50, 38),
         ),
       ],
     ),

@@ -5,7 +5,7 @@ import { arrow, dot, turnArrow } from '../kit/marks';
 import { arc, circle, figure, label, line, path, polar } from '../kit/shapes';
 import { letter } from './panels';
 
-function track(): Figure {
+function beadOnWire(): Figure {
   const points: Point[] = [
     [84, 104],
     [140, 68],
@@ -13,7 +13,7 @@ function track(): Figure {
     [262, 96],
   ];
   return figure(
-    'A ball starts at the highest point of a track. It passes W in a shallow dip, X on a hilltop, Y in a deep dip, and Z on a final rise.',
+    'A bead starts at the highest point of a bent wire. It passes W in a shallow dip, X on a hilltop, Y in a deep dip, and Z on a final rise.',
     172,
     [
       floor(158),
@@ -21,8 +21,8 @@ function track(): Figure {
         'M14 22C44 44 54 104 84 104C110 104 114 68 140 68C168 68 170 146 200 146C230 146 236 96 262 96h8',
         { weight: 3 },
       ),
-      circle([28, 21], 8, { fill: 'warmWash' }),
-      label([44, 16], 'Start', { anchor: 'start' }),
+      circle([30, 39], 8, { fill: 'warmWash' }),
+      label([44, 28], 'Start', { anchor: 'start' }),
       ...points.flatMap(([x, y], index) => [
         circle([x, y], 4, { stroke: 'cool', fill: 'cool' }),
         label([x, y - 18], letter(index)),
@@ -58,11 +58,11 @@ function whirledBall(): Figure {
 }
 
 export const forceFigures: FigureSet = {
-  'ball-track': track,
+  'bead-on-wire': beadOnWire,
   'whirled-ball': whirledBall,
   'forces-on-crate': () =>
     figure(
-      'Four forces on a crate: weight down, the floor’s support up, a pull to the right, and friction to the left along the floor.',
+      'Four balanced forces on a crate: weight down, the floor’s support up, a pull to the right, and friction to the left along the floor.',
       160,
       [
         floor(100, 30, 250),
@@ -73,7 +73,7 @@ export const forceFigures: FigureSet = {
         label([140, 145], 'Weight', { color: 'cool' }),
         arrow([173, 76], [232, 76]),
         label([204, 60], 'Pull', { color: 'warm' }),
-        arrow([107, 93], [64, 93]),
+        arrow([107, 93], [48, 93]),
         label([74, 77], 'Friction', { color: 'warm' }),
       ],
     ),

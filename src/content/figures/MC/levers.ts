@@ -10,10 +10,12 @@ const { lift, load, pivot, push } = onBeam;
 
 function leverClass(name: string, pivotX: number, loadX: number, effortX: number): Shape[] {
   const pushesDown = pivotX > loadX;
+  // An effort in the middle would lift the bar off a fulcrum that it only rested on.
+  const hinged = effortX < loadX;
   return [
     label([8, 0], name, { anchor: 'start' }),
     bar([76, 0], [266, 0], 6),
-    fulcrum([pivotX, 3], 14),
+    hinged ? group([fulcrum([pivotX, 0], 17), pin([pivotX, 0], 4)]) : fulcrum([pivotX, 3], 14),
     crate([loadX, -3], 'Load', 44, 22),
     pushesDown ? arrow([effortX, -30], [effortX, -5]) : arrow([effortX, -4], [effortX, -30]),
     label([effortX - 9, -18], 'Effort', { anchor: 'end', color: 'warm' }),

@@ -1,7 +1,7 @@
 import type { Figure, FigureSet, Point, Shape } from '@/types/figure';
 
 import { bar, fulcrum, pin } from '../kit/levers';
-import { CEILING, ceiling, floor, hangingLoad, spring } from '../kit/loads';
+import { CEILING, ceiling, floor, hangingLoad, spring, upright } from '../kit/loads';
 import { arrow, callout, dot, ground, turnArrow } from '../kit/marks';
 import { circle, figure, label, path, polar, polygon, xy } from '../kit/shapes';
 import { letter, lineup } from './panels';
@@ -22,9 +22,9 @@ function camAndFollower(profile: Profile): Shape[] {
   return [
     polygon(edge, { fill: 'warmWash' }),
     pin(SHAFT),
-    path(`M${xy(polar(SHAFT, profile(-90) + 1, -90))}l-6 -10v-58h12v58Z`, { fill: 'shade' }),
-    ground([130, 22], [130, 52]),
-    ground([150, 52], [150, 22]),
+    path(`M${xy(polar(SHAFT, profile(-90) + 1, -90))}l-6 -10v-64h12v64Z`, { fill: 'shade' }),
+    ground([130, 14], [130, 41]),
+    ground([150, 41], [150, 14]),
   ];
 }
 
@@ -64,9 +64,9 @@ function crankAndPiston(): Figure {
       bar(shaft, crankPin, 9, 'warmWash'),
       bar(crankPin, wrist, 6),
       ...[shaft, crankPin, wrist].map((joint) => pin(joint)),
-      label([43, 45], '3 in'),
-      label([140, 68], '9 in'),
-      label([54, 122], 'Crank'),
+      upright(68, 54, 113, { stroke: 'soft', weight: 1.5 }),
+      label([62, 122], 'Crank arm: 3 in'),
+      label([138, 74], 'Rod: 9 in'),
       label([210, 122], 'Piston'),
     ],
   );
