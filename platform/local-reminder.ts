@@ -1,8 +1,10 @@
 import {
   AndroidImportance,
   cancelScheduledNotificationAsync,
+  getNotificationChannelAsync,
   getPermissionsAsync,
   IosAuthorizationStatus,
+  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -15,8 +17,14 @@ import type { Reminder } from '@/lib/services';
 /** Scheduling under a fixed identifier replaces the reminder instead of adding another. */
 const ID = 'daily-reminder';
 
-function isAllowed({ granted, ios }: NotificationPermissionsStatus): boolean {
-  return granted || ios?.status === IosAuthorizationStatus.PROVISIONAL;
+/** Goes by `status`, since Android's `granted` ignores whether notifications are turned off. */
+function isAllowed({ status, ios }: NotificationPermissionsStatus): boolean {
+  return status === PermissionStatus.GRANTED || ios?.status === IosAuthorizationStatus.PROVISIONAL;
+}
+
+/** On Android the user can turn off the channel and leave the app's permission on. */
+async function isChannelOn(): Promise<boolean> {
+  return (await getNotificationChannelAsync(ID))?.importance !== AndroidImportance.NONE;
 }
 
 /** Android shows neither the permission prompt nor the reminder without a channel. */
@@ -34,7 +42,7 @@ export const localReminder: Reminder = {
       await openChannel();
       status = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     }
-    return isAllowed(status) ? 'granted' : 'denied';
+    return isAllowed(status) && (await isChannelOn()) ? 'granted' : 'denied';
   },
 
   async schedule(time) {

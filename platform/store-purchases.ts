@@ -23,6 +23,13 @@ type Ownership = 'purchased' | 'pending' | 'none';
 const hasCode = (error: unknown, ...codes: ErrorCode[]): boolean =>
   v.is(v.object({ code: v.picklist(codes) }), error);
 
+/** expo-iap drops the code of a failed iOS sync, which leaves only StoreKit's "Request Canceled". */
+const isDismissedSignIn = (error: unknown): boolean =>
+  hasCode(error, ErrorCode.UserCancelled) || /request cancell?ed/i.test(String(error));
+
+const isAcknowledged = (purchase: Purchase): boolean =>
+  'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
+
 /** The App Store's and Google Play's billing. */
 export function storePurchases(): PurchaseService {
   let saveUnlock: (() => Promise<void>) | undefined;
@@ -39,7 +46,9 @@ export function storePurchases(): PurchaseService {
     await saveUnlock?.();
     // One that fails to finish is tried again on the next return to the foreground.
     await Promise.allSettled(
-      paid.map((purchase) => finishTransaction({ purchase, isConsumable: false })),
+      paid
+        .filter((purchase) => !isAcknowledged(purchase))
+        .map((purchase) => finishTransaction({ purchase, isConsumable: false })),
     );
     return 'purchased';
   }
@@ -79,13 +88,15 @@ export function storePurchases(): PurchaseService {
 
   const owned = (): Promise<Ownership> => connected(() => getAvailablePurchases()).then(honor);
 
+  async function getPrice(): Promise<string> {
+    const products = await connected(() => fetchProducts({ skus: [SKU], type: 'in-app' }));
+    const product = products?.find(({ id }) => id === SKU);
+    if (!product) throw new Error('The store does not list the unlock');
+    return product.displayPrice;
+  }
+
   return {
-    async getPrice() {
-      const products = await connected(() => fetchProducts({ skus: [SKU], type: 'in-app' }));
-      const product = products?.find(({ id }) => id === SKU);
-      if (!product) throw new Error('The store does not list the unlock');
-      return product.displayPrice;
-    },
+    getPrice,
 
     // The outcome comes through a listener or as a rejection, and the first to come counts.
     buy: () =>
@@ -96,17 +107,25 @@ export function storePurchases(): PurchaseService {
             type: 'in-app',
             request: { apple: { sku: SKU }, google: { skus: [SKU] } },
           }),
-        ).catch((error: unknown) => resolve(resultOfError(error)));
+        ).then(
+          async () => {
+            // iOS sends no event for a transaction that it has already reported.
+            if ((await owned().catch(() => 'none')) === 'purchased') resolve('purchased');
+          },
+          (error: unknown) => resolve(resultOfError(error)),
+        );
       }),
 
     async restore() {
       try {
         await connected(() => restorePurchases());
       } catch (error) {
-        if (hasCode(error, ErrorCode.UserCancelled)) return 'cancelled';
+        if (isDismissedSignIn(error)) return 'cancelled';
         throw error;
       }
       const ownership = await owned();
+      // Offline, Google Play answers from its cache, so "none" counts only if the price loads too.
+      if (ownership === 'none') await getPrice();
       return ownership === 'purchased' ? 'restored' : ownership;
     },
 
