@@ -6,6 +6,7 @@ import { recordOf } from '@/lib/lists';
 import type { Scales } from '@/types/scores';
 import type { Day, ScoreSheet } from '@/types/study';
 
+import { rounded } from '../scores/line-score';
 import { withDerived } from '../scores/standard';
 import { localDay } from '../study/days';
 
@@ -57,9 +58,9 @@ export function readSheet(typed: SheetFields, today: Day, scales: Scales): Sheet
   const errors: SheetFields = recordOf(SHEET_INPUTS, (input) => read[input]?.error);
 
   if (Object.keys(read).length === 0) errors.GS = 'Enter at least one score.';
-  const { VE: built } = withDerived({ WK: scores.WK, PC: scores.PC }, scales);
+  const { VE: built } = rounded(withDerived({ WK: scores.WK, PC: scores.PC }, scales));
   if (built && scores.VE && Math.abs(built - scores.VE) > VE_TOLERANCE) {
-    errors.VE = `Your WK and PC give about ${Math.round(built)}. Check all three.`;
+    errors.VE = `Your WK and PC give about ${built}. Check all three.`;
   }
   const { date } = typed;
   if (!date) errors.date = 'Enter the date of the test.';

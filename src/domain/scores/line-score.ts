@@ -10,10 +10,8 @@ import {
   type StandardScores,
 } from '@/types/scores';
 
+import { round } from '../round';
 import { weightedSum } from './standard';
-
-/** Halves go up, also when floating point leaves one a hair short. */
-const round = (value: number): number => Math.round(value + 1e-9);
 
 export function rounded(scores: StandardScores, shift = 0): StandardScores {
   return recordOf(SCORE_INPUTS, (input) => {

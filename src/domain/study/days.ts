@@ -20,6 +20,11 @@ export function dayOf(time: Timestamp): Day {
   return time.endsWith('Z') ? localDay(Date.parse(time)) : time.slice(0, 10);
 }
 
+/** Whether it was written in another zone than the device's. Daylight saving is no other zone. */
+export function isFromElsewhere(time: Timestamp): boolean {
+  return !time.endsWith('Z') && timestamp(Date.parse(time)) !== time;
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from));
 }

@@ -2,6 +2,8 @@ import { sumBy } from '@/lib/lists';
 import { DOMAINS, type Blueprint, type Domain } from '@/types/content';
 import type { History, Tally } from '@/types/study';
 
+import { round } from '../round';
+
 /** Readiness and the estimates open at this many attempts. */
 export const MIN_ATTEMPTS = 20;
 export const MIN_ATTEMPTS_PER_DOMAIN = 5;
@@ -28,5 +30,5 @@ export function readiness(
     countedDomains(history),
     (domain) => blueprint[domain].weight * (accuracy(tally(history.byDomain[domain])) ?? 0),
   );
-  return Math.round(share * 100);
+  return round(share * 100);
 }

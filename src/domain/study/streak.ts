@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Profile, Timestamp } from '@/types/study';
 
-import { dayOf, daysBetween } from './days';
+import { dayOf, daysBetween, isFromElsewhere } from './days';
 
 /** Calendar days from one time to another, as counted in the zone where `place` was written. */
 function daysSeenFrom(place: Timestamp, from: Timestamp, to: Timestamp): number {
@@ -16,9 +16,10 @@ function daysSeenFrom(place: Timestamp, from: Timestamp, to: Timestamp): number 
 function missedADay({ lastStudyDate, lastStudyAt }: Profile, now: Timestamp): boolean {
   if (!lastStudyDate) return true;
   if (daysBetween(lastStudyDate, dayOf(now)) <= 1) return false;
-  return (
-    !lastStudyAt || [lastStudyAt, now].every((place) => daysSeenFrom(place, lastStudyAt, now) > 1)
-  );
+  if (!lastStudyAt) return true;
+  const ends = [lastStudyAt, now];
+  const traveled = ends.some(isFromElsewhere);
+  return !traveled || ends.every((place) => daysSeenFrom(place, lastStudyAt, now) > 1);
 }
 
 /** Crossing the date line puts the calendar back by a day, or two between its farthest zones. */
