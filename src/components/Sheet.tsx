@@ -18,11 +18,20 @@ interface Props {
   footer?: ReactNode;
   /** False when the children are a list that does its own scrolling. */
   scrolls?: boolean;
+  /** A dialog over the sheet. iOS shows a second modal only from within the first. */
+  dialog?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet over the whole screen, closed by a swipe down. */
-export function Sheet({ title, onClose, footer, scrolls = true, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  scrolls = true,
+  dialog,
+  children,
+}: Props): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom;
   const offset = useSpring(0, 160);
   const swipe = useSwipe({
@@ -40,7 +49,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
     </>
   );
   return (
-    <Overlay label={title} onClose={onClose} style={styles.overlay}>
+    <Overlay label={title} covered={Boolean(dialog)} onClose={onClose} style={styles.overlay}>
       <SheetFrame
         offset={offset}
         swipe={swipe}
@@ -60,6 +69,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
           </Column>
         )}
       </SheetFrame>
+      {dialog}
     </Overlay>
   );
 }

@@ -15,6 +15,11 @@ export function inWords(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
+/** Marks a sentence that one of the choices will finish. */
+export function trailingOff(stem: string): string {
+  return /[.?!:…]”?$/.test(stem) ? stem : `${stem}…`;
+}
+
 /** Minutes and seconds, as 207:00. */
 export function clockTime(seconds: number): string {
   const whole = Math.round(seconds);

@@ -46,7 +46,7 @@ export function TodayCard({ estimate }: { estimate: Estimate | undefined }): Rea
         };
       case 'mistakes':
         return {
-          icon: 'refresh-circle',
+          icon: 'refresh',
           tone: 'wrong',
           title: 'Clear some misses',
           detail: `${step.waiting} have piled up. Try the ${MISTAKES_PER_STEP} oldest again.`,

@@ -64,12 +64,11 @@ export function Navigator({ exam, onOpen, onClose }: Props): ReactNode {
         <Tag icon="flag" tone="accent" label={`${flagged.length} flagged`} />
       </Row>
       <Button label="Submit exam" onPress={() => setSubmitting(true)} />
-      {/* Inside the sheet, because iOS shows a second modal only from within the first. */}
-      {submitting && <SubmitDialog exam={exam} onClose={() => setSubmitting(false)} />}
     </>
   );
+  const dialog = submitting && <SubmitDialog exam={exam} onClose={() => setSubmitting(false)} />;
   return (
-    <Sheet title="All questions" footer={footer} onClose={onClose} scrolls={false}>
+    <Sheet dialog={dialog} title="All questions" footer={footer} onClose={onClose} scrolls={false}>
       <FlatList
         data={parts}
         renderItem={drawPart}

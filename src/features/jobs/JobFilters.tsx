@@ -44,6 +44,7 @@ export function JobFilters({ branch, filter, found, hasScores, onChange }: Props
     <Column>
       <TextField
         label="Search by code or title"
+        placeholder={`For example, ${branch.jobs[0]?.code}`}
         value={filter.typed}
         onChangeText={(typed) => onChange({ typed })}
         autoCapitalize="none"

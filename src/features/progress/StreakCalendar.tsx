@@ -28,7 +28,7 @@ export function StreakCalendar(): ReactNode {
   const studied = days.filter((day) => history.answersByDay[day]);
   const summary =
     studied.length > 0
-      ? `${count(streak, 'day')} in a row. You studied on ${count(studied.length, 'day')} since ${shortDate(firstDay)}.`
+      ? `${count(streak, 'day')} in a row, and ${studied.length} in all since ${shortDate(firstDay)}.`
       : 'Answer one question to count the day.';
 
   function draw(width: number): ReactNode {

@@ -30,7 +30,7 @@ export function PurchaseSettings(): ReactNode {
           />
         )}
         <ListRow
-          icon="refresh"
+          icon="cloud-download"
           tone="AO"
           title="Restore purchase"
           detail={underWay && 'Asking the store…'}

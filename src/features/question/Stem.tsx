@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { MathText } from '@/components/MathText';
 import { Text } from '@/components/Text';
+import { trailingOff } from '@/lib/words';
 import type { Question } from '@/types/content';
 
 const WORD_PROMPT = 'most nearly means';
 
 export function Stem({ question: { stem, target, domain } }: { question: Question }): ReactNode {
-  if (!target) return <MathText variant="stem">{stem}</MathText>;
-  const [before, after] = stem.split(new RegExp(`\\b${target}\\b`));
+  if (!target) return <MathText variant="stem">{trailingOff(stem)}</MathText>;
+  const [before, after] = trailingOff(stem).split(new RegExp(`\\b${target}\\b`));
   return (
     <>
       <Text variant="stem">
@@ -19,7 +20,7 @@ export function Stem({ question: { stem, target, domain } }: { question: Questio
         </Text>
         {after}
       </Text>
-      {!stem.endsWith(WORD_PROMPT) && <Text muted>{`Here, “${target}” ${WORD_PROMPT}`}</Text>}
+      {!stem.endsWith(WORD_PROMPT) && <Text muted>{`Here, “${target}” ${WORD_PROMPT}…`}</Text>}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { MathText } from '@/components/MathText';
 import { Tags, type TagProps } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { topicOf } from '@/content/topics';
+import { trailingOff } from '@/lib/words';
 import { MIN_TARGET, space } from '@/theme/metrics';
 import type { Question } from '@/types/content';
 
@@ -20,7 +21,9 @@ interface Props {
 
 export function QuestionPreview({ question, tags = [], onPress }: Props): ReactNode {
   const { id, domain, stem, passage } = question;
-  const topic = { icon: SUBJECT_ICONS[domain], tone: domain, label: topicOf(question).name };
+  // Beside a verdict, a subject's green or red would read as a second one.
+  const tone = tags.length > 0 ? undefined : domain;
+  const topic = { icon: SUBJECT_ICONS[domain], tone, label: topicOf(question).name };
   return (
     <View>
       <Card tile onPress={onPress}>
@@ -30,7 +33,7 @@ export function QuestionPreview({ question, tags = [], onPress }: Props): ReactN
             {passage}
           </Text>
         )}
-        <MathText variant="strong">{stem}</MathText>
+        <MathText variant="strong">{trailingOff(stem)}</MathText>
       </Card>
       <View style={styles.corner}>
         <BookmarkButton questionId={id} />

@@ -40,7 +40,7 @@ export function ScoreHero({ items }: { items: ItemResult[] }): ReactNode {
             value: clockTime(sumBy(items, ({ timeMs }) => timeMs) / 1000),
             label: 'time',
           },
-          { icon: 'refresh-circle', tone: 'wrong', value: items.length - right, label: 'missed' },
+          { icon: 'refresh', tone: 'wrong', value: items.length - right, label: 'missed' },
         ]}
       />
     </>

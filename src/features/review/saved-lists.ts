@@ -22,7 +22,7 @@ interface ListLook {
 export const SAVED_LISTS: Record<ReviewList, ListLook> = {
   mistakes: {
     title: 'Mistakes',
-    icon: 'refresh-circle',
+    icon: 'refresh',
     tone: 'wrong',
     counted: 'to review',
     empty: {

@@ -6,11 +6,6 @@ import type { ToneName } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { createStyles, useTheme } from '@/theme/use-theme';
 
-const KNOB = 20;
-const TRACK = 10;
-
-const place = (afqt: number): number => ((afqt - 1) / 98) * 100;
-
 interface Props {
   afqt: number;
   low: number;
@@ -20,24 +15,24 @@ interface Props {
   tone: ToneName;
 }
 
-/** The scale from 1 to 99, with the score, its range and the minimum to enlist. */
+/** The scale up to 99: a bar to the score, a halo over its range and a tick at the minimum. */
 export function AfqtScale({ afqt, low, high, minimum, minimumLabel, tone }: Props): ReactNode {
   const styles = useStyles();
-  const { fill, edge } = useTheme().tones[tone];
+  const { fill, outline } = useTheme().tones[tone];
   return (
-    <View style={styles.scale}>
+    <View>
       <View style={styles.lane}>
         <View style={styles.track} />
         <View
           style={[
-            styles.track,
-            { left: `${place(low)}%`, right: `${100 - place(high)}%`, backgroundColor: fill },
+            styles.range,
+            { left: `${low}%`, width: `${high - low}%`, backgroundColor: outline },
           ]}
         />
-        <View style={[styles.tick, { left: `${place(minimum)}%` }]} />
-        <View style={[styles.knob, { left: `${place(afqt)}%`, borderColor: edge }]} />
+        <View style={[styles.track, { width: `${afqt}%`, backgroundColor: fill }]} />
+        <View style={[styles.tick, { left: `${minimum}%` }]} />
       </View>
-      <Text variant="caption" muted center style={{ width: `${2 * place(minimum)}%` }}>
+      <Text variant="caption" muted center style={{ width: `${2 * minimum}%` }}>
         {minimumLabel} {minimum}
       </Text>
     </View>
@@ -45,31 +40,21 @@ export function AfqtScale({ afqt, low, high, minimum, minimumLabel, tone }: Prop
 }
 
 const useStyles = createStyles((theme) => ({
-  scale: { marginHorizontal: KNOB / 4 },
-  lane: { height: 28, justifyContent: 'center' },
+  lane: { height: 32, justifyContent: 'center' },
   track: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    height: TRACK,
+    width: '100%',
+    height: 12,
     borderRadius: radius.pill,
     backgroundColor: theme.line,
   },
+  range: { position: 'absolute', height: 24, borderRadius: radius.sm },
   tick: {
     position: 'absolute',
     width: 2,
-    height: 26,
+    height: 30,
     marginLeft: -1,
     borderRadius: 1,
-    backgroundColor: theme.muted,
-  },
-  knob: {
-    position: 'absolute',
-    width: KNOB,
-    height: KNOB,
-    marginLeft: -KNOB / 2,
-    borderRadius: radius.pill,
-    borderWidth: 4,
-    backgroundColor: theme.card,
+    backgroundColor: theme.text,
   },
 }));
