@@ -195,6 +195,7 @@ export async function openStudyStore({
   };
 
   actions.keepTime();
-  void save();
+  // Catching up can be done again, so failing to save it must not displace news of a failed read.
+  void archive.save(get());
   return { state, actions };
 }

@@ -64,7 +64,9 @@ function catchUpSession(study: Study, stored: Session, context: Context): Study 
     return replaceSession(study, { ...session, currentIndex });
   }
   const answered = attempts.map(({ questionId }) => session.questionIds.indexOf(questionId) + 1);
-  const scored = { ...session, scoreCorrect: attempts.filter(({ correct }) => correct).length };
+  const right = attempts.filter(({ correct }) => correct).length;
+  // The stored score also counts attempts on a page that could not be read.
+  const scored = { ...session, scoreCorrect: Math.max(session.scoreCorrect, right) };
   const then = { ...context, now: attempts.at(-1)?.answeredAt ?? context.now };
   return replaceSession(
     study,

@@ -75,7 +75,7 @@ async function openTables(storage: Storage, keys: readonly string[]): Promise<Ta
 async function readProfile(storage: Storage, keys: readonly string[]): Promise<Reading<Profile>> {
   if (!keys.includes('profile'))
     return { value: NEW_PROFILE, whole: true, writable: true, news: false };
-  return readKey(storage, 'profile', (json) => {
+  return readKey(storage, keys, 'profile', (json) => {
     const profile = v.safeParse(profileSchema, json);
     return { value: profile.success ? profile.output : NEW_PROFILE, whole: profile.success };
   });
@@ -115,7 +115,7 @@ export async function openArchive(storage: Storage): Promise<Archive> {
     if (resetting) {
       await storage.setItem(RESET_MARK, 'true');
       await storage.multiRemove(
-        (await storage.getAllKeys()).filter((key) => ERASED_BY_RESET.test(key)).concat('attempts'),
+        (await storage.getAllKeys()).filter((key) => ERASED_BY_RESET.test(key)),
       );
       await writeProfile(saved.profile);
       await storage.multiRemove([RESET_MARK]);

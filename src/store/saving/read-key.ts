@@ -33,18 +33,26 @@ function parse(text: string): Decoded<unknown> {
 }
 
 /** Resolves to whether the copy is new. An earlier copy of other text is never replaced. */
-async function copyAside(storage: Storage, key: string, text: string, slot = 1): Promise<boolean> {
-  const aside = `${key}.damaged.${slot}`;
-  const earlier = await storage.getItem(aside);
-  if (earlier === text) return false;
-  if (earlier !== null) return copyAside(storage, key, text, slot + 1);
-  await storage.setItem(aside, text);
+async function copyAside(
+  storage: Storage,
+  keys: readonly string[],
+  key: string,
+  text: string,
+): Promise<boolean> {
+  const aside = (slot: number): string => `${key}.damaged.${slot}`;
+  let slot = 1;
+  while (keys.includes(aside(slot))) {
+    if ((await storage.getItem(aside(slot))) === text) return false;
+    slot += 1;
+  }
+  await storage.setItem(aside(slot), text);
   return true;
 }
 
-/** Reads a key that is known to exist. It never rejects: `decode` gets whatever could be read. */
+/** Reads one of the stored `keys`. It never rejects: `decode` gets whatever could be read. */
 export async function readKey<Value>(
   storage: Storage,
+  keys: readonly string[],
   key: string,
   decode: (json: unknown) => Decoded<Value>,
 ): Promise<Reading<Value>> {
@@ -56,7 +64,7 @@ export async function readKey<Value>(
   const json = parse(text);
   const { value, whole } = decode(json.value);
   if (json.whole && whole) return { value, whole, writable: true, news: false };
-  return copyAside(storage, key, text).then(
+  return copyAside(storage, keys, key, text).then(
     (news) => ({ value, whole: false, writable: true, news }),
     () => ({ value, whole: false, writable: false, news: true }),
   );

@@ -67,7 +67,7 @@ export async function openTable<Row>(
     numbers
       .sort((a, b) => a - b)
       .map(async (number) => {
-        const { value, ...reading } = await readKey(storage, pageKey(name, number), (json) =>
+        const { value, ...reading } = await readKey(storage, keys, pageKey(name, number), (json) =>
           decodePage(json, spec),
         );
         return { number, rows: value, ...reading };
