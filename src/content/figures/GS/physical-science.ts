@@ -59,6 +59,7 @@ export const physicalScienceFigures: FigureSet = {
         callout([98, 88], [98, 118], '2'),
         callout([162, 52], [162, 82], '3'),
         callout([236, 122], [234, 154], '4'),
+        label([272, 16], 'Dashed lines show height', { anchor: 'end', size: 13, color: 'soft' }),
         label([32, 182], '30 m', { size: 13 }),
         label([98, 182], '12 m', { size: 13 }),
         label([162, 182], '21 m', { size: 13 }),
