@@ -13,12 +13,14 @@ import type { Question } from '@/types/content';
 import type { Point } from '@/types/figure';
 
 import { borderOf, overlays, rotated, span, type Tracing } from './overlay';
+import { areaOf } from './plane';
 
 /** Room for rounded coordinates. */
 const EXACT = 0.6;
 const LINE_TOLERANCE = 1.5;
 /** A wrong picture must miss by more than two line widths, to be seen on a phone. */
 const VISIBLE = 5;
+const CALIPER_TURNS = Array.from({ length: 90 }, (_, index) => index * 2);
 
 const STOCK: Record<string, StockShape> = shapes;
 
@@ -35,6 +37,10 @@ function partTracing({ shape, spot, x = 0, y = 0, turn = 0, flip }: Part): Traci
 
 function tracingOf(drawn: Part | string): Tracing {
   return typeof drawn === 'string' ? { border: borderOf(drawn) } : partTracing(drawn);
+}
+
+function givenIn(geometry: Connection | Puzzle): Tracing[] {
+  return ('parts' in geometry ? geometry.parts : geometry.pieces).map(tracingOf);
 }
 
 /** Whether each given shape has a match of its own in the picture, with none left over. */
@@ -74,7 +80,7 @@ export function geometryFaults(
   geometry: Connection | Puzzle | undefined,
 ): string[] {
   if (!geometry?.choices[correctIndex]) return [`${id}: has no picture for its key`];
-  const given = ('parts' in geometry ? geometry.parts : geometry.pieces).map(tracingOf);
+  const given = givenIn(geometry);
   const named = (subject: string, faults: (string | undefined)[]): string[] =>
     faults.flatMap((fault) => (fault ? [`${id}: ${subject} ${fault}`] : []));
   return [
@@ -88,4 +94,53 @@ export function geometryFaults(
       ]);
     }),
   ];
+}
+
+export type Likeness = 'exact' | 'near';
+
+/** Measures of a shape that no slide or turn changes. */
+interface Size {
+  narrowest: number;
+  widest: number;
+  /** The side of a square with the same area. */
+  side: number;
+}
+
+/** What a question gives, traced once so that it can be compared with every other. */
+export interface Problem {
+  given: Tracing[];
+  sizes: Size[];
+}
+
+function sizeOf({ border }: Tracing): Size {
+  const widths = CALIPER_TURNS.map((degrees) => {
+    const [cos, sin] = rotated([1, 0], degrees);
+    const along = border.map(([x, y]) => x * cos + y * sin);
+    return Math.max(...along) - Math.min(...along);
+  });
+  const side = Math.sqrt(Math.abs(areaOf(border)));
+  return { narrowest: Math.min(...widths), widest: Math.max(...widths), side };
+}
+
+function isSameSize(a: Size, b: Size): boolean {
+  return [a.narrowest - b.narrowest, a.widest - b.widest, a.side - b.side].every(
+    (difference) => Math.abs(difference) <= VISIBLE,
+  );
+}
+
+export function problemOf(geometry: Connection | Puzzle): Problem {
+  const given = givenIn(geometry);
+  return { given, sizes: given.map(sizeOf) };
+}
+
+/** Two problems are near when their shapes look the same, wherever the dots are. */
+export function problemLikeness(a: Problem, b: Problem): Likeness | undefined {
+  const undotted = ({ given }: Problem): Tracing[] => given.map(({ border }) => ({ border }));
+  // Overlaying is slow, and sizes alone tell nearly every pair apart.
+  const sizesMatch =
+    a.sizes.length === b.sizes.length &&
+    a.sizes.every((size) => b.sizes.some((other) => isSameSize(size, other))) &&
+    b.sizes.every((size) => a.sizes.some((other) => isSameSize(size, other)));
+  if (!sizesMatch || !pairsOff(undotted(a), undotted(b), VISIBLE)) return undefined;
+  return pairsOff(a.given, b.given, EXACT) ? 'exact' : 'near';
 }

@@ -5,6 +5,7 @@ const OPERATOR = /^[+−×÷=≈]$/;
 const NUMERIC = /^[−$√∛([|]*[\dπ][\d.,/π√∛$()[\]|−%°!⁻⁰¹²³⁴-⁹]*$/;
 /** A term with a variable in it, such as 3x, (y, or x²y. Plain words have no digit or sign. */
 const ALGEBRAIC = /^(?=.*[a-z])(?:\(*[b-z]\)*|(?=.*[\d/π√−⁰¹²³⁴-⁹])(?!.*[a-z]{4})\S+)$/i;
+const NOT_AN_EXPRESSION = /[a-z]{3}|^[a-z]+$|\w [a-z]|[a-z] \w|[=<>≤≥:]/i;
 const QUANTITY = /−?\$?(?:\d+ (?=\d+\/\d))?[√π\d](?:[\d√π/⁻⁰¹²³⁴-⁹]|[.,](?=\d))*%?/g;
 
 /** The value of arithmetic as the bank writes it, or NaN if it is not arithmetic. */
@@ -58,6 +59,16 @@ export function choiceValues(choices: string[]): number[] | undefined {
   return new Set(units).size === 1 && values.length === choices.length ? values : undefined;
 }
 
+/**
+ * The value of a number, a ratio or an expression, or NaN for anything else. Each variable stands
+ * for its own irrational number, so two expressions come out equal only if they always are.
+ */
+export function comparableValue(choice: string): number {
+  const written = choice.replace(/^(\d+)(?::| to )(\d+)$/, '$1/$2');
+  if (NOT_AN_EXPRESSION.test(written)) return NaN;
+  return valueOf(written.replace(/[a-z]/gi, (letter) => `(${2 + Math.sin(letter.charCodeAt(0))})`));
+}
+
 /** Stretches of a text that hold only numbers, variables and operators, as lists of words. */
 function mathRuns(text: string): string[][] {
   const words = text.replace(/([.,;:?])(?=\s|$)/g, ' $1').split(/\s+/);
@@ -88,7 +99,7 @@ export function equationsIn(text: string): Equation[] {
 
 /** A unit between a number and its operator ("3 feet × 12 = 36") hides a sum from the check. */
 export function hidesEquation(text: string): boolean {
-  return /\d [a-zΩ]{2,}(?<! (?:and|or|so|is|to|by|of|as|for|from|in|into|gives|with|then)) [+−×÷] \$?\d[^a-z]*[=≈]/i.test(
+  return /\d [a-zΩ]+(?<! (?:and|or|so|is|to|by|of|as|for|from|in|into|gives|with|then)) [+−×÷] \$?\d[^a-z]*[=≈]/i.test(
     text,
   );
 }

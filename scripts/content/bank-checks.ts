@@ -1,16 +1,24 @@
 import topics from '@/content/data/topics.json';
-import type { Domain, Question } from '@/types/content';
+import { DOMAINS, type Domain, type Question } from '@/types/content';
 
+import { geometryFaults } from '../assembling/check';
+import {
+  type Duplicate,
+  duplicateShare,
+  duplicatesIn,
+  repeatFaults,
+  stockNoteFaults,
+} from './duplicates';
+import { formFaults, type Forms } from './form-checks';
 import { lessonFaults, questionFaults } from './item-checks';
 import type { Subtest } from './load';
 import {
   difficultyMix,
-  duplicateFaults,
+  figureShare,
   isNumeric,
   keyPositions,
   lengthGuessScore,
-  percentOf,
-  stockNoteFaults,
+  outside,
 } from './measures';
 
 interface Plan {
@@ -26,6 +34,7 @@ const EASIER = [45, 40, 15];
 const MIDDLING = [30, 45, 25];
 const HARDER = [20, 45, 35];
 const MIX_TOLERANCE = 5;
+const FREE_COUNT = 40;
 
 const PLANS: Record<Domain, Plan> = {
   AR: { count: 210, free: 6, drawn: 0, mix: MIDDLING },
@@ -40,29 +49,15 @@ const PLANS: Record<Domain, Plan> = {
   SI: { count: 65, free: 2, drawn: 25, mix: HARDER },
 };
 
-function outside(measure: string, value: number, min: number, max: number): string[] {
-  const wanted = min === max ? min : `${min} to ${max}`;
-  return value < min || value > max ? [`${measure} is ${+value.toFixed(1)}, not ${wanted}`] : [];
-}
+const freeCount = (questions: Question[]): number => questions.filter(({ free }) => free).length;
 
-function planFaults({ domain, questions }: Subtest): string[] {
+export function planFaults({ domain, questions }: Subtest): string[] {
   const { count, free, drawn, mix } = PLANS[domain];
   const levels = difficultyMix(questions);
   return [
-    ...outside('the question count', questions.length, count, count),
-    ...outside(
-      'the count of distinct ids',
-      new Set(questions.map(({ id }) => id)).size,
-      count,
-      count,
-    ),
-    ...outside('the free count', questions.filter((question) => question.free).length, free, free),
-    ...outside(
-      'the % with a figure',
-      percentOf(questions, ({ imageAsset }) => !!imageAsset),
-      drawn,
-      100,
-    ),
+    ...outside('the question count', questions.length, count),
+    ...outside('the free count', freeCount(questions), free),
+    ...outside('the % with a figure', figureShare(questions), drawn, 100),
     ...outside('the % won by the longest choice', lengthGuessScore(questions, 'max'), 0, 35),
     ...outside('the % won by the shortest choice', lengthGuessScore(questions, 'min'), 0, 35),
     ...mix.flatMap((share, index) =>
@@ -76,24 +71,41 @@ function planFaults({ domain, questions }: Subtest): string[] {
   ].map((fault) => `${domain}: ${fault}`);
 }
 
-export function subtestFaults(subtest: Subtest): string[] {
-  const { domain, questions, lessons, figures } = subtest;
+/** Ids, lessons and figures that are doubled, missing or left over. */
+export function inventoryFaults({ domain, questions, lessons, figures }: Subtest): string[] {
+  const ids = questions.map(({ id }) => id);
   const shown = new Set([...questions, ...lessons].map(({ imageAsset }) => imageAsset));
   return [
-    ...questions.flatMap((question) => questionFaults(question, subtest)),
-    ...lessons.flatMap((lesson) => lessonFaults(lesson, subtest)),
+    ...ids
+      .filter((id, index) => ids.indexOf(id) < index)
+      .map((id) => `${id}: is the id of two questions`),
     ...Object.keys(topics[domain])
       .filter((topic) => lessons.filter((lesson) => lesson.topic === topic).length !== 1)
       .map((topic) => `${domain}: topic ${topic} needs one lesson`),
     ...Object.keys(figures)
       .filter((name) => !shown.has(name))
       .map((name) => `${domain}: figure ${name} is never shown`),
+  ];
+}
+
+function subtestFaults(subtest: Subtest): string[] {
+  const { questions, lessons, geometry } = subtest;
+  return [
+    ...questions.flatMap((question) => [
+      ...questionFaults(question, subtest),
+      ...(geometry ? geometryFaults(question, geometry[question.id]) : []),
+    ]),
+    ...lessons.flatMap((lesson) => lessonFaults(lesson, subtest)),
+    ...inventoryFaults(subtest),
     ...planFaults(subtest),
   ];
 }
 
-export function repetitionFaults(questions: Question[]): string[] {
-  return [...duplicateFaults(questions), ...stockNoteFaults(questions)];
+export function nearDuplicateFaults(questions: Question[], duplicates: Duplicate[]): string[] {
+  const pairs = duplicates.map(({ id, original }) => `${id} is like ${original}`).join(', ');
+  return outside('The % of near duplicates', duplicateShare(questions, duplicates), 0, 1).map(
+    (fault) => `${fault}: ${pairs}`,
+  );
 }
 
 /** Ways to beat chance on the whole bank without reading a question. */
@@ -108,4 +120,27 @@ export function guessingFaults(questions: Question[]): string[] {
       outside(`The % of numeric keys at rank ${index + 1}`, share, 20, 30),
     ),
   ];
+}
+
+/** Every check. The bank-wide shares and the forms are checked only when all ten subtests are given. */
+export function checkContent(
+  subtests: Subtest[],
+  forms: Forms,
+): { faults: string[]; duplicates: Duplicate[] } {
+  const all = subtests.flatMap(({ questions }) => questions);
+  const duplicates = duplicatesIn(subtests);
+  const faults = [
+    ...subtests.flatMap(subtestFaults),
+    ...repeatFaults(duplicates),
+    ...stockNoteFaults(all),
+  ];
+  if (subtests.length === DOMAINS.length) {
+    faults.push(
+      ...outside('The free count', freeCount(all), FREE_COUNT),
+      ...nearDuplicateFaults(all, duplicates),
+      ...guessingFaults(all),
+      ...formFaults(forms, all),
+    );
+  }
+  return { faults, duplicates };
 }

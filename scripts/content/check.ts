@@ -1,36 +1,48 @@
 /** Prints the bank's measures and faults: `npm run content:check -- [subtest ...]`. */
-import { DOMAINS, type Question } from '@/types/content';
+import forms from '@/content/data/forms.json';
+import type { Question } from '@/types/content';
 
-import { guessingFaults, repetitionFaults, subtestFaults } from './bank-checks';
+import { checkContent } from './bank-checks';
+import { duplicateShare } from './duplicates';
 import { namedSubtests } from './load';
-import { difficultyMix, isNumeric, keyPositions, lengthGuessScore, percentOf } from './measures';
+import {
+  difficultyMix,
+  figureShare,
+  isNumeric,
+  isWorded,
+  keyPositions,
+  lengthGuessScore,
+} from './measures';
 
 function summary(questions: Question[]): Record<string, string | number> {
   const list = (shares: number[]): string => shares.map(Math.round).join('/');
+  const worded = questions.filter(isWorded);
   const numeric = questions.filter(isNumeric);
   return {
     questions: questions.length,
-    'figure %': Math.round(percentOf(questions, ({ imageAsset }) => !!imageAsset)),
+    free: questions.filter(({ free }) => free).length,
+    'figure %': Math.round(figureShare(questions)),
     'difficulty %': list(difficultyMix(questions)),
-    'longest %': Math.round(lengthGuessScore(questions, 'max')),
-    'shortest %': Math.round(lengthGuessScore(questions, 'min')),
     'key position %': list(keyPositions(questions)),
+    worded: worded.length,
+    ...(worded.length > 0 && {
+      'longest %': Math.round(lengthGuessScore(worded, 'max')),
+      'shortest %': Math.round(lengthGuessScore(worded, 'min')),
+    }),
     numeric: numeric.length,
-    'numeric rank %': list(keyPositions(numeric)),
+    ...(numeric.length > 0 && { 'numeric rank %': list(keyPositions(numeric)) }),
   };
 }
 
 const subtests = namedSubtests(process.argv.slice(2));
 const all = subtests.flatMap(({ questions }) => questions);
-const faults = [
-  ...subtests.flatMap(subtestFaults),
-  ...repetitionFaults(all),
-  ...(subtests.length === DOMAINS.length ? guessingFaults(all) : []),
-];
+const { faults, duplicates } = checkContent(subtests, forms.questionIds);
 
 console.table({
   ...Object.fromEntries(subtests.map(({ domain, questions }) => [domain, summary(questions)])),
   All: summary(all),
 });
+console.log(`Near duplicates: ${+duplicateShare(all, duplicates).toFixed(2)}%`);
+duplicates.forEach(({ id, original }) => console.log(`  ${id} is like ${original}`));
 console.log([...faults, `${faults.length} faults`].join('\n'));
 process.exitCode = Number(faults.length > 0);

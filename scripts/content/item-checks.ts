@@ -3,8 +3,16 @@ import * as v from 'valibot';
 import topics from '@/content/data/topics.json';
 import { DOMAINS, type Lesson, type Question } from '@/types/content';
 
-import { choiceValues, equationsIn, hidesEquation, nearlyEqual, quantitiesIn } from './arithmetic';
+import {
+  choiceValues,
+  comparableValue,
+  equationsIn,
+  hidesEquation,
+  nearlyEqual,
+  quantitiesIn,
+} from './arithmetic';
 import type { Subtest } from './load';
+import { plainTextFaults, stackingFaults } from './slashes';
 
 const text = v.pipe(v.string(), v.nonEmpty());
 const texts = (min: number, max: number): v.GenericSchema<string[]> =>
@@ -42,10 +50,16 @@ const lessonSchema = v.strictObject({
 });
 
 const BANNED: [RegExp, string][] = [
-  [/\b([Cc]hoices?|[Oo]ptions?|[Aa]nswers?) \(?[A-E]\b/, 'cites a choice by letter'],
-  [/\b(wait,|hmm|oops|let me|let's re|on second thought|distractor|actually, )/i, 'drafting talk'],
+  [/\b([Cc]hoices?|[Oo]ptions?|[Aa]nswers?( is)?):? \(?[A-E]\b/, 'cites a choice by letter'],
+  [/\b[A-E]\)? is (correct|incorrect|right|wrong|the answer)\b/, 'cites a choice by letter'],
+  [/\bthe (first|second|third|fourth|last) (choice|option)\b/i, 'cites a choice by position'],
+  [
+    /\b(wait,|hmm|oops|let me\b|let[’']s re|I meant|on second thought|distractor|actually, |correction:|closest (choice|option)|TODO\b)/i,
+    'drafting talk',
+  ],
   [/\b(all|none) of the above/i, 'uses "all/none of the above"'],
   [/\^|\*|sqrt|<=|>=|\d x \d| - |(^|[\s(])-\d/, 'plain-text math: use ² √ × ÷ − ≤ ≥'],
+  [/\S[=≈]|[=≈]\S|\d[+−×÷]\d/, 'needs spaces around = and each operator'],
   [/[¼-¾⅐-⅞⁄]| \/ /, 'write fractions as 3/4 or 2 3/4, and division with ÷'],
   [/[∠△⊥∥→✓θαβ]/, 'uses a symbol that the font lacks'],
   [/["']/, 'straight quote: use ’ “ ”'],
@@ -70,6 +84,20 @@ function arithmeticFaults(passages: string[]): string[] {
   ];
 }
 
+function hasEqualChoices(choices: string[]): boolean {
+  const values = choiceValues(choices) ?? choices.map(comparableValue);
+  return (
+    new Set(choices.map((choice) => choice.toLowerCase())).size < choices.length ||
+    values.some((value, index) => values.slice(0, index).some((other) => nearlyEqual(value, other)))
+  );
+}
+
+/** Whether the key is there whole, and not as the start of "2x + 15" or the end of "−2x + 1". */
+function states(step: string, key: string): boolean {
+  const literal = key.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return new RegExp(`(?<![\\w−])${literal}(?![\\p{L}\\p{N}]|\\.\\d| [+−×÷] )`, 'iu').test(step);
+}
+
 function endsAtKey({ choices, correctIndex, workedSteps }: Question): boolean {
   const last = workedSteps?.at(-1);
   const key = choices[correctIndex] ?? '';
@@ -77,7 +105,7 @@ function endsAtKey({ choices, correctIndex, workedSteps }: Question): boolean {
   const [value, ...more] = quantitiesIn(key);
   return choiceValues(choices) && value !== undefined && more.length === 0
     ? nearlyEqual(quantitiesIn(last).at(-1) ?? NaN, value)
-    : last.toLowerCase().includes(key.toLowerCase());
+    : states(last, key);
 }
 
 /** Each rule is a fault's message and whether the question has it. */
@@ -93,10 +121,8 @@ function ruleFaults(question: Question, { domain, figures }: Subtest): string[] 
       notes.length !== choices.length ||
       notes[correctIndex] !== '' ||
       notes.some((note, index) => index !== correctIndex && wordCount(note) < 4),
-    'repeats a note': new Set(notes).size < notes.length,
-    'has two choices of equal value':
-      new Set(choices.map((choice) => choice.toLowerCase())).size < choices.length ||
-      new Set(values.map((value) => value.toPrecision(9))).size < values.length,
+    'repeats a note': notes.some((note, index) => note !== '' && notes.indexOf(note) < index),
+    'has two choices of equal value': hasEqualChoices(choices),
     'lists numbers out of ascending order': values.some(
       (value, index) => value > (values[index + 1] ?? Infinity),
     ),
@@ -125,34 +151,35 @@ function shapeFaults(schema: v.GenericSchema, row: unknown): string[] {
 export function questionFaults(question: Question, subtest: Subtest): string[] {
   const faults = shapeFaults(questionSchema, question);
   if (faults.length === 0) {
-    const { explanation, distractorNotes, workedSteps = [] } = question;
+    const { passage, stem, choices, explanation, distractorNotes, workedSteps = [] } = question;
     const teaching = [explanation, ...distractorNotes, ...workedSteps];
     faults.push(
       ...ruleFaults(question, subtest),
-      ...wordingFaults([question.passage, question.stem, ...question.choices, ...teaching]),
+      ...wordingFaults([passage, stem, ...choices, ...teaching]),
       ...arithmeticFaults(teaching),
+      ...plainTextFaults(passage),
+      ...(question.target ? plainTextFaults(stem) : stackingFaults(stem, subtest.domain)),
+      ...[...choices, ...teaching].flatMap((line) => stackingFaults(line, subtest.domain)),
     );
   }
   return faults.map((fault) => `${question.id}: ${fault}`);
 }
 
-export function lessonFaults(lesson: Lesson, { figures }: Subtest): string[] {
+export function lessonFaults(lesson: Lesson, { domain, figures }: Subtest): string[] {
   const faults = shapeFaults(lessonSchema, lesson);
   if (faults.length === 0) {
     const { passage = '', problem, steps, answer } = lesson.example;
-    const passages = [
-      lesson.idea,
-      ...lesson.facts,
-      passage,
-      problem,
-      ...steps,
-      answer,
-      lesson.trap,
-    ];
-    const words = wordCount(passages.join(' '));
-    faults.push(...wordingFaults(passages), ...arithmeticFaults(passages));
+    const teaching = [lesson.idea, ...lesson.facts, problem, ...steps, answer, lesson.trap];
+    const words = wordCount([passage, ...teaching].join(' ').trim());
+    faults.push(
+      ...wordingFaults([passage, ...teaching]),
+      ...arithmeticFaults(teaching),
+      ...plainTextFaults(passage),
+      ...teaching.flatMap((line) => stackingFaults(line, domain)),
+    );
+    if (!(lesson.topic in topics[domain])) faults.push('has an unknown topic');
     if (words < 180 || words > 400) faults.push(`has ${words} words; two minutes is 180 to 400`);
     if (lesson.imageAsset && !figures[lesson.imageAsset]) faults.push('names a missing figure');
   }
-  return faults.map((fault) => `Lesson ${lesson.topic}: ${fault}`);
+  return faults.map((fault) => `${domain} lesson ${lesson.topic}: ${fault}`);
 }

@@ -1,7 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import * as v from 'valibot';
 
+import type { Connection, Puzzle } from '@/content/figures/AO/geometry';
 import { DOMAINS, type Domain, type Lesson, type Question } from '@/types/content';
 import type { FigureSet } from '@/types/figure';
 
@@ -11,17 +13,24 @@ export interface Subtest {
   questions: Question[];
   lessons: Lesson[];
   figures: FigureSet;
+  /** What Assembling Objects draws its figures from, by question id. */
+  geometry?: Record<string, Connection | Puzzle>;
 }
 
 const CONTENT = `${__dirname}/../../src/content`;
+const load = createRequire(__filename);
 
 export function loadSubtest(domain: Domain): Subtest {
   const figures = `${CONTENT}/figures/${domain}`;
   return {
     domain,
-    questions: require(`${CONTENT}/questions/${domain}`).rows,
-    lessons: JSON.parse(readFileSync(`${CONTENT}/lessons/${domain}.json`, 'utf8')),
-    figures: existsSync(figures) ? require(figures).figures : {},
+    questions: load(`${CONTENT}/questions/${domain}`).rows,
+    lessons: load(`${CONTENT}/lessons/${domain}.json`),
+    figures: existsSync(figures) ? load(figures).figures : {},
+    geometry:
+      domain === 'AO'
+        ? { ...load(`${figures}/connections.json`), ...load(`${figures}/puzzles.json`) }
+        : undefined,
   };
 }
 

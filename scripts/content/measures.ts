@@ -2,7 +2,11 @@ import type { Question } from '@/types/content';
 
 import { choiceValues } from './arithmetic';
 
-const NEAR_DUPLICATE_OVERLAP = 0.6;
+/** A fault that names the measure, unless its value is from `min` to `max`. */
+export function outside(measure: string, value: number, min: number, max = min): string[] {
+  const wanted = min === max ? min : `${min} to ${max}`;
+  return value < min || value > max ? [`${measure} is ${+value.toFixed(2)}, not ${wanted}`] : [];
+}
 
 export function percentOf(
   questions: Question[],
@@ -12,8 +16,17 @@ export function percentOf(
   return (100 * total) / Math.max(questions.length, 1);
 }
 
-export const isNumeric = ({ choices }: Question): boolean => choiceValues(choices) !== undefined;
-const isWorded = (question: Question): boolean => question.domain !== 'AO' && !isNumeric(question);
+/** "Picture 1" to "Picture 4" only label the pictures: they are neither numbers nor wording. */
+const isPictured = ({ domain }: Question): boolean => domain === 'AO';
+
+export const isNumeric = (question: Question): boolean =>
+  !isPictured(question) && choiceValues(question.choices) !== undefined;
+export const isWorded = (question: Question): boolean =>
+  !isPictured(question) && !isNumeric(question);
+
+export function figureShare(questions: Question[]): number {
+  return percentOf(questions, ({ imageAsset }) => imageAsset !== undefined);
+}
 
 /** The score of always picking the longest, or shortest, worded choice. Ties are guessed. */
 export function lengthGuessScore(questions: Question[], pick: 'max' | 'min'): number {
@@ -34,59 +47,4 @@ export function keyPositions(questions: Question[]): number[] {
 
 export function difficultyMix(questions: Question[]): number[] {
   return [1, 2, 3].map((level) => percentOf(questions, ({ difficulty }) => difficulty === level));
-}
-
-interface Fingerprint {
-  id: string;
-  masked: string;
-  trigrams: Set<string>;
-}
-
-function fingerprint({
-  id,
-  domain,
-  passage = '',
-  stem,
-  target = '',
-  imageAsset = '',
-}: Question): Fingerprint {
-  if (domain === 'WK') return { id, masked: target.toLowerCase(), trigrams: new Set() };
-  const words = `${passage} ${stem} ${imageAsset}`.toLowerCase().match(/[^\s.,?]+/g) ?? [];
-  return {
-    id,
-    masked: words.join(' ').replace(/\d+/g, '#'),
-    trigrams: new Set(words.slice(2).map((_, index) => words.slice(index, index + 3).join(' '))),
-  };
-}
-
-function alike(a: Fingerprint, b: Fingerprint): boolean {
-  let shared = 0;
-  for (const trigram of a.trigrams) shared += Number(b.trigrams.has(trigram));
-  const overlap = shared / (a.trigrams.size + b.trigrams.size - shared);
-  return a.masked === b.masked || overlap >= NEAR_DUPLICATE_OVERLAP;
-}
-
-/** Assembling Objects is left out: its items are compared by their geometry. */
-export function duplicateFaults(questions: Question[]): string[] {
-  const prints = questions.filter(({ domain }) => domain !== 'AO').map(fingerprint);
-  return prints.flatMap((print, index) =>
-    prints
-      .slice(0, index)
-      .filter((earlier) => alike(print, earlier))
-      .map((earlier) => `${print.id}: nearly duplicates ${earlier.id}`),
-  );
-}
-
-/** A note that serves two questions is a stock sentence. Generated notes are checked by geometry. */
-export function stockNoteFaults(questions: Question[]): string[] {
-  const firstUse = new Map<string, string>();
-  return questions
-    .filter(({ domain }) => domain !== 'AO')
-    .flatMap(({ id, distractorNotes }) =>
-      distractorNotes.filter(Boolean).flatMap((note) => {
-        const owner = firstUse.get(note) ?? id;
-        firstUse.set(note, owner);
-        return owner === id ? [] : [`${id}: reuses a note of ${owner}`];
-      }),
-    );
 }
