@@ -18,6 +18,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: process.env.TZ,
     locale: 'en-US',
+    // A tap on a sheet that is still sliding in can miss.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
   },
 });

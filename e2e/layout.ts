@@ -51,7 +51,7 @@ export async function enlargeText(page, scale) {
       )) {
         let fiber = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))];
         let limit;
-        for (let depth = 0; depth < 4; depth++, fiber = fiber.return)
+        for (let depth = 0; depth < 6; depth++, fiber = fiber.return)
           limit ??= fiber.memoizedProps.maxFontSizeMultiplier;
         text.dataset.enlarged = 'yes';
         text.style.zoom = Math.min(most, limit ?? most);

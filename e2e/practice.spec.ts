@@ -68,6 +68,8 @@ test('ten minutes with the phone locked add nothing to an answer’s time', asyn
 
 test('a swipe lowers and raises the explanation, and Next stays in view', async ({ app, page }) => {
   await app.answer(false);
+  await app.sees(/^Why not/);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   const ownNote = app.text(/^Why not [A-D]$/);
   await drag(page, app.role('alert'), [0, 150]);
   await expect(ownNote).not.toBeInViewport();

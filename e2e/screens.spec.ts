@@ -31,7 +31,7 @@ for (const [device, { viewport, colorScheme = 'light', axe, textScale }] of Obje
   DEVICES,
 )) {
   test.describe(`every screen holds: ${device}`, () => {
-    test.use({ viewport, colorScheme, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ viewport, colorScheme });
 
     for (const [title, tour] of Object.entries(TOURS)) {
       test(title, async ({ app, page }) => {
@@ -39,7 +39,7 @@ for (const [device, { viewport, colorScheme = 'light', axe, textScale }] of Obje
         await tour(app, async (name) => {
           await expect(app.role('heading').first()).toBeVisible();
           await page.evaluate(
-            () => new Promise((done) => requestIdleCallback(() => requestAnimationFrame(done))),
+            () => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 50))),
           );
           await page.screenshot({ path: `out/screens/${device}/${name}.png` });
           expect.soft(await layoutFaults(page), name).toEqual([]);

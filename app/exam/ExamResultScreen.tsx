@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { BackHeader } from '@/components/Headers';
+import { Later } from '@/components/Later';
 import { Note } from '@/components/Note';
 import { Screen, Scroll } from '@/components/Screen';
 import { scales } from '@/content/scales';
@@ -41,8 +42,10 @@ export function ExamResultScreen({ route, navigation }: ScreenProps<'ExamResult'
           <Note tone="accent" text={`${count(blanks, 'question')} left blank counted as wrong.`} />
         )}
         <AfqtCard source={{ kind: 'exam', exam, estimate }} />
-        <SubtestResults title="By subtest" results={results} />
-        <LineScores estimate={estimate} />
+        <Later>
+          <SubtestResults title="By subtest" results={results} />
+          <LineScores estimate={estimate} />
+        </Later>
       </Scroll>
     </Screen>
   );

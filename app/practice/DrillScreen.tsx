@@ -4,6 +4,7 @@ import { ActionCard } from '@/components/ActionCard';
 import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
 import { BackHeader } from '@/components/Headers';
+import { Later } from '@/components/Later';
 import { List } from '@/components/List';
 import { Note } from '@/components/Note';
 import { Screen, Scroll } from '@/components/Screen';
@@ -35,7 +36,8 @@ export function DrillScreen({ route, navigation }: ScreenProps<'Drill'>): ReactN
   const [length, setLength] = useState(10);
   const [onlyUnseen, setOnlyUnseen] = useState(false);
   const drill = { domains: [domain], length, onlyUnseen };
-  const size = Math.min(drillPool(drill, study, bank).length, length);
+  const pool = drillPool(drill, study, bank);
+  const size = Math.min(pool.length, length);
   const { answered, available, locked } = stockOf(bank.inDomain(domain), study);
   const right = percent(accuracy(tally(study.history.byDomain[domain])));
   return (
@@ -84,7 +86,9 @@ export function DrillScreen({ route, navigation }: ScreenProps<'Drill'>): ReactN
           )}
         </Section>
         <Section title="Topics" hint="Each has a free two-minute lesson.">
-          <TopicList domain={domain} />
+          <Later>
+            <TopicList domain={domain} />
+          </Later>
         </Section>
       </Scroll>
     </Screen>

@@ -54,7 +54,7 @@ export function ScoreSheetScreen({ navigation }: ScreenProps<'ScoreSheet'>): Rea
         />
         <Section
           title="Standard scores"
-          hint="Most are between 30 and 70. Leave out any that you do not have."
+          hint="Match the letters on your sheet. Most scores are between 30 and 70. Leave out any that you do not have."
         >
           <Grid cellWidth={140}>
             {SHEET_INPUTS.map((input) => (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { BackHeader } from '@/components/Headers';
+import { Later } from '@/components/Later';
 import { List } from '@/components/List';
 import { Screen, Scroll } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -44,7 +45,9 @@ export function WhatIfScreen(): ReactNode {
             );
           })}
         </List>
-        <LineScores estimate={after} />
+        <Later>
+          <LineScores estimate={after} />
+        </Later>
       </Scroll>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { TabTitle } from '@/components/Headers';
+import { Later } from '@/components/Later';
 import { MascotMessage } from '@/components/mascot/MascotMessage';
 import { Screen, Scroll } from '@/components/Screen';
 import { MIN_ATTEMPTS } from '@/domain/study/readiness';
@@ -15,16 +16,18 @@ import { SourceChips } from '@/features/scores/SourceChips';
 import { PassedOverNote, RetestNote } from '@/features/scores/SourceNotes';
 import { useScores, useTarget } from '@/features/scores/use-scores';
 import { useStart } from '@/features/session/use-start';
-import { useStudyPart } from '@/store/hooks';
+import { useProfile, useStudyPart } from '@/store/hooks';
 
 export function ScoresTab(): ReactNode {
   const start = useStart();
   const { source, sources, passedOver } = useScores();
   const { branch } = useTarget();
+  const { scoreSheet } = useProfile();
   const answered = useStudyPart(({ history }) => history.total);
   return (
     <Screen>
-      <Scroll>
+      {/* Saving real scores starts the page again from its top, where they show. */}
+      <Scroll key={JSON.stringify(scoreSheet)}>
         <TabTitle title="Scores" />
         {passedOver && <PassedOverNote exam={passedOver} />}
         {source ? (
@@ -34,8 +37,10 @@ export function ScoresTab(): ReactNode {
             {source.kind === 'sheet' && <RetestNote tested={source.date} />}
             <EarlyReadNote estimate={source.estimate} />
             <GoalCard estimate={source.estimate} />
-            <LineScores estimate={source.estimate} />
-            {branch && <JobsPreview branch={branch} estimate={source.estimate} />}
+            <Later>
+              <LineScores estimate={source.estimate} />
+              {branch && <JobsPreview branch={branch} estimate={source.estimate} />}
+            </Later>
           </>
         ) : (
           <MascotMessage

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { spaceKey } from '@/lib/space-key';
 import type { ToneName } from '@/theme/colors';
 import { MIN_TARGET, radius } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
@@ -26,9 +27,11 @@ export function IconButton({
   disabled,
 }: Props): ReactNode {
   const { tones, line } = useTheme();
+  const role = on === undefined ? 'button' : 'switch';
   return (
     <Pressable
-      role={on === undefined ? 'button' : 'switch'}
+      role={role}
+      {...(!disabled && spaceKey(role, onPress))}
       aria-label={label}
       aria-checked={on}
       disabled={disabled}

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Dimensions, Pressable, View } from 'react-native';
 
 import type { ToneName } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -9,6 +9,9 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Raised } from './Raised';
 import { Text } from './Text';
+
+/** From this text scale up, an entry's icon gives way to its words. */
+const LARGE_TEXT = 1.5;
 
 /** Rows on one card, with a rule between them. */
 export function List({ children }: { children: ReactNode }): ReactNode {
@@ -33,9 +36,10 @@ export interface EntryProps {
 
 /** An icon beside a title and a line of detail. */
 export function Entry({ title, detail, icon, tone, children }: EntryProps): ReactNode {
+  const hasRoom = Dimensions.get('window').fontScale < LARGE_TEXT;
   return (
     <Row>
-      {icon && <IconTile name={icon} tone={tone} size={40} />}
+      {icon && hasRoom && <IconTile name={icon} tone={tone} size={40} />}
       <Column gap="none" grow>
         <Text variant="strong">{title}</Text>
         {detail !== undefined && (

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 import { hasFraction, wordsWithFractions, type Piece } from '@/lib/fractions';
 import { typography } from '@/theme/typography';
 import { createStyles } from '@/theme/use-theme';
 
 import { Text, type TextProps } from './Text';
+
+/** Of a space in Nunito, in ems. */
+const SPACE_WIDTH = 0.27;
 
 interface Props extends Pick<TextProps, 'variant' | 'grow'> {
   children: string;
@@ -23,6 +26,7 @@ export function MathText({ children, variant = 'body', grow }: Props): ReactNode
   }
 
   const { fontSize } = typography[variant];
+  const columnGap = SPACE_WIDTH * fontSize * Dimensions.get('window').fontScale;
   const term = { fontSize: fontSize - 2, lineHeight: fontSize + 1, paddingHorizontal: 2 };
   const draw = (piece: Piece, index: number): ReactNode =>
     typeof piece === 'string' ? (
@@ -41,18 +45,27 @@ export function MathText({ children, variant = 'body', grow }: Props): ReactNode
       </View>
     );
   return (
-    <View accessible role="math" aria-label={children} style={[styles.lines, grow && styles.grow]}>
-      {wordsWithFractions(children).map((word, index) => (
-        <View key={index} style={styles.word}>
-          {word.map(draw)}
-        </View>
-      ))}
+    <View
+      accessible
+      role="math"
+      aria-label={children}
+      style={[styles.lines, grow && styles.grow, { columnGap }]}
+    >
+      {wordsWithFractions(children).map((word, index) =>
+        word.length === 1 ? (
+          word.map((piece) => draw(piece, index))
+        ) : (
+          <View key={index} style={styles.word}>
+            {word.map(draw)}
+          </View>
+        ),
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles((theme) => ({
-  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4.5 },
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   grow: { flex: 1 },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   fraction: { marginHorizontal: 2, marginVertical: 1, flexShrink: 1 },

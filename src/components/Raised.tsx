@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { spaceKey } from '@/lib/space-key';
 import type { Tone, ToneName } from '@/theme/colors';
 import { border, radius } from '@/theme/metrics';
 import { createStyles, useTheme } from '@/theme/use-theme';
@@ -46,6 +47,7 @@ export function Raised({
     <Pressable
       role="button"
       {...props}
+      {...(!disabled && spaceKey(props.role ?? 'button', onPress))}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [surface, pressed && styles.sunk]}

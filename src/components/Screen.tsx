@@ -51,8 +51,9 @@ export function LongList<Item>(props: FlatListProps<Item>): ReactNode {
   const styles = useStyles();
   return (
     <FlatList
-      initialNumToRender={6}
-      maxToRenderPerBatch={6}
+      initialNumToRender={4}
+      updateCellsBatchingPeriod={0}
+      maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

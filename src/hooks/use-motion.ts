@@ -2,6 +2,13 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { create } from 'zustand';
 
+const SPRING = {
+  damping: 30,
+  stiffness: 300,
+  restDisplacementThreshold: 0.2,
+  restSpeedThreshold: 0.5,
+};
+
 export const useReducedMotion = create<boolean>((set) => {
   void AccessibilityInfo.isReduceMotionEnabled().then(set);
   AccessibilityInfo.addEventListener('reduceMotionChanged', set);
@@ -12,7 +19,7 @@ export const useReducedMotion = create<boolean>((set) => {
 export function springTo(value: Animated.Value, toValue: number): void {
   if (useReducedMotion.getState()) return value.setValue(toValue);
   const useNativeDriver = Platform.OS !== 'web';
-  Animated.spring(value, { toValue, damping: 30, stiffness: 300, useNativeDriver }).start();
+  Animated.spring(value, { ...SPRING, toValue, useNativeDriver }).start();
 }
 
 /** A value that starts at `from` and springs to wherever `target` is. */

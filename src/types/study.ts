@@ -120,8 +120,8 @@ export interface History {
   byDomain: Results<Domain>;
   byTopic: Results<string>;
   fresh: Results<Domain>;
-  /** The fresh results when estimates first opened. */
-  firstFresh?: Results<Domain>;
+  /** The fresh results as of the end of the session in which estimates first opened. */
+  start?: { sessionId: string; fresh: Results<Domain> };
   /** For each question answered, its latest answer's place in the log, time in ms and choice. */
   seen: ReadonlyMap<string, { order: number; time: number; chosenIndex: number }>;
   answersByDay: Partial<Record<Day, number>>;

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTheme } from '@/theme/use-theme';
 
 import { useInputStyle } from '../Field';
-import type { DateFieldProps } from './moment';
+import type { DateFieldProps } from './props';
 
 export function BrowserDateInput({
   mode,

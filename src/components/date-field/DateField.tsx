@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { Field } from '../Field';
 import { BrowserDateInput } from './BrowserDateInput';
-import type { DateFieldProps } from './moment';
+import type { DateFieldProps } from './props';
 import { PhoneDateInput } from './PhoneDateInput';
 
 /** A date or a time, entered through the platform's own picker. */

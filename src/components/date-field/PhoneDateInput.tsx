@@ -1,4 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -10,7 +12,12 @@ import { Icon } from '../Icon';
 import { Raised } from '../Raised';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { FORMATS, type DateFieldProps } from './moment';
+import type { DateFieldProps } from './props';
+
+const PATTERNS = {
+  date: { stored: 'yyyy-MM-dd', shown: 'MMMM d, yyyy' },
+  time: { stored: 'HH:mm', shown: 'h:mm a' },
+};
 
 /** Android has its own dialog. On iOS the picker sits in a sheet, whose Done button sets the value. */
 export function PhoneDateInput({
@@ -25,12 +32,13 @@ export function PhoneDateInput({
 }: DateFieldProps): ReactNode {
   const { dark, tones } = useTheme();
   const [draft, setDraft] = useState<Date>();
-  const { read, write, show } = FORMATS[mode];
+  const read = (text: string): Date => parseISO(mode === 'date' ? text : `2000-01-01T${text}`);
+  const write = (date: Date): string => format(date, PATTERNS[mode].stored);
   const limits = {
     minimumDate: min ? read(min) : undefined,
     maximumDate: max ? read(max) : undefined,
   };
-  const shown = value ? show(value) : `Pick a ${mode}`;
+  const shown = value ? format(read(value), PATTERNS[mode].shown) : `Pick a ${mode}`;
 
   function open(): void {
     const current = read(value && value >= (min ?? value) ? value : start);

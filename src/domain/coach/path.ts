@@ -1,9 +1,8 @@
 import { recordOf, sortBy, sumBy } from '@/lib/lists';
-import type { Domain } from '@/types/content';
 import type { Route, Scales } from '@/types/scores';
 
 import { scoreOn, withGains, type Estimate, type Gains } from '../scores/estimate';
-import { feeds } from '../scores/line-score';
+import { feeds, type Feed } from '../scores/line-score';
 import { standardScore } from '../scores/standard';
 import { judgeBy, linesThatMatter } from '../scores/verdict';
 
@@ -22,12 +21,15 @@ function gainsAlong(route: Route, estimate: Estimate, scales: Scales): Gains | u
   const step = STEPS.find((size) => reaches(recordOf(domains, () => size)));
   if (step === undefined) return undefined;
 
-  const pointsGained = (domain: Domain): number => {
+  // A gain is worth more where it moves the score further, and comes easier where misses are many.
+  const worth = ({ domain, share }: Feed): number => {
     const now = estimate.accuracy[domain] ?? 1;
-    return standardScore(domain, now + step / 10, scales) - standardScore(domain, now, scales);
+    const points =
+      standardScore(domain, now + step / 10, scales) - standardScore(domain, now, scales);
+    return share * points * (1 - now);
   };
   const gains = recordOf(domains, () => step);
-  for (const { domain } of sortBy(levers, (lever) => lever.share * pointsGained(lever.domain))) {
+  for (const { domain } of sortBy(levers, worth)) {
     gains[domain] = [0, ...STEPS].find((size) => reaches({ ...gains, [domain]: size }));
   }
   return recordOf(domains, (domain) => gains[domain] || undefined);

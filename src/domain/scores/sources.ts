@@ -33,7 +33,7 @@ export interface Sources {
 function examSources({ sessions, attempts }: Study, bank: Bank, scales: Scales): Sources {
   let passedOver: Session | undefined;
   for (const exam of submittedExams(sessions).reverse()) {
-    const own = attemptsIn(attempts, exam.id);
+    const own = attemptsIn(attempts, exam);
     const items = itemResults(exam, own, bank);
     // Answers that could not be read are not blanks, and must not be scored as wrong.
     if (own.length < items.length) continue;
@@ -81,5 +81,5 @@ export function startingEstimate(
   scales: Scales,
 ): Estimate | undefined {
   if (profile.scoreSheet) return sheetEstimate(profile.scoreSheet.scores, scales);
-  return history.firstFresh && practiceEstimate(history.firstFresh, scales);
+  return history.start && practiceEstimate(history.start.fresh, scales);
 }

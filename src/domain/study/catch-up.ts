@@ -31,17 +31,19 @@ export function enforceDeadlines(study: Study, context: Context): Study {
 }
 
 function withMissedDays({ profile, attempts, sessions }: Saved, now: Timestamp): Profile {
+  const isCounted = (at: Timestamp): boolean => dayOf(at) <= (profile.lastStudyDate ?? '');
+  // What comes before a counted answer in the log was counted too, whatever the clock said then.
+  const lastCounted = attempts.findLastIndex(({ answeredAt }) => isCounted(answeredAt));
   const choiceTimes = [
     ...attempts
+      .slice(lastCounted + 1)
       .filter(({ chosenIndex }) => chosenIndex !== null)
       .map(({ answeredAt }) => answeredAt),
     ...activeSessions(sessions).flatMap(({ choices = {} }) =>
       Object.values(choices).map(({ at }) => at),
     ),
   ];
-  const uncounted = choiceTimes.filter(
-    (at) => dayOf(at) > (profile.lastStudyDate ?? '') && dayOf(at) <= dayOf(now),
-  );
+  const uncounted = choiceTimes.filter((at) => !isCounted(at) && dayOf(at) <= dayOf(now));
   return sortBy(uncounted, Date.parse).reduce(earnDay, profile);
 }
 
@@ -53,7 +55,7 @@ function withoutLostQuestions(session: Session, bank: Bank): Session {
 
 function catchUpSession(study: Study, stored: Session, context: Context): Study {
   const session = withoutLostQuestions(stored, context.bank);
-  const attempts = attemptsIn(study.attempts, session.id);
+  const attempts = attemptsIn(study.attempts, stored);
   if (session.mode === 'exam') {
     // An exam has attempts only once its submit has begun.
     if (attempts.length > 0) return submitExam(study, session, context);

@@ -41,7 +41,7 @@ export function chooseInExam(
 /** Grades every item that has no attempt yet, so a submit cut short by a kill can be run again. */
 export function submitExam(study: Study, exam: Session, context: Context): Study {
   const endedAt = exam.deadlineAt && isOverdue(exam, context.now) ? exam.deadlineAt : context.now;
-  const graded = attemptsIn(study.attempts, exam.id);
+  const graded = attemptsIn(study.attempts, exam);
   const attempts = context.bank
     .findAll(exam.questionIds)
     .filter(({ id }) => !graded.some(({ questionId }) => questionId === id))

@@ -66,7 +66,9 @@ export function extendHistory(before: History, attempts: Attempt[], bank: Bank):
     if (attempt.chosenIndex !== null)
       history.answersByDay[day] = (history.answersByDay[day] ?? 0) + 1;
     if (day !== days[index + 1]) history.readinessByDay[day] = readiness(history, bank.blueprint);
-    if (history.total === MIN_ATTEMPTS) history.firstFresh = copy(history.fresh);
+    const { sessionId } = attempt;
+    if (history.total >= MIN_ATTEMPTS && sessionId === (history.start?.sessionId ?? sessionId))
+      history.start = { sessionId, fresh: copy(history.fresh) };
   });
   return history;
 }

@@ -9,7 +9,7 @@ export const MIN_ATTEMPTS = 20;
 export const MIN_ATTEMPTS_PER_DOMAIN = 5;
 
 export function tally(results: boolean[] = []): Tally {
-  return { correct: sumBy(results, Number), total: results.length };
+  return { correct: results.filter(Boolean).length, total: results.length };
 }
 
 export function accuracy({ correct, total }: Tally): number | undefined {

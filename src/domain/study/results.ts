@@ -16,7 +16,7 @@ export interface ItemResult {
 
 export function itemResults(session: Session, attempts: Attempt[], bank: Bank): ItemResult[] {
   const byQuestion = new Map(
-    attemptsIn(attempts, session.id).map((attempt) => [attempt.questionId, attempt]),
+    attemptsIn(attempts, session).map((attempt) => [attempt.questionId, attempt]),
   );
   return bank.findAll(session.questionIds).map((question, index) => {
     const { chosenIndex = null, correct = false, timeMs = 0 } = byQuestion.get(question.id) ?? {};

@@ -42,8 +42,17 @@ export function submittedExams(sessions: Session[]): Session[] {
   return sessions.filter(({ mode, status }) => mode === 'exam' && status === 'submitted');
 }
 
-export function attemptsIn(attempts: Attempt[], sessionId: string): Attempt[] {
-  return attempts.filter((attempt) => attempt.sessionId === sessionId);
+/** Searches back from the latest attempt, and stops once every question has been found. */
+export function attemptsIn(attempts: Attempt[], { id, questionIds }: Session): Attempt[] {
+  const found: Attempt[] = [];
+  const missing = new Set(questionIds);
+  for (let index = attempts.length - 1; index >= 0 && missing.size > 0; index--) {
+    const attempt = attempts[index];
+    if (attempt?.sessionId !== id) continue;
+    found.push(attempt);
+    missing.delete(attempt.questionId);
+  }
+  return found.reverse();
 }
 
 export function endDay({ endedAt, startedAt }: Session): Day {

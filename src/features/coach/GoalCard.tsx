@@ -53,7 +53,7 @@ export function GoalCard({ estimate }: { estimate: Estimate }): ReactNode {
           onPress={() => nav.navigate('Goal')}
         />
       </Row>
-      <Tags tags={verdictTags(judgeBy(estimate, scales)(goal.routes), goal.job)} />
+      <Tags tags={verdictTags(judgeBy(estimate, scales)(goal.routes), estimate, goal.job)} />
       <Text>
         {pathInWords(path)}
         {moreJobs > 0 && ` That opens ${count(moreJobs, 'more job')}.`}

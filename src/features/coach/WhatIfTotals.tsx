@@ -45,7 +45,7 @@ export function WhatIfTotals({ before, after }: { before: Estimate; after: Estim
   const goalLines = judgeBy(before, scales)(goal.routes).checks.map(({ line }) => line);
   const lines = unique([scales.afqt, ...goalLines, ...(branch?.lines ?? [])]).slice(0, 2);
   return (
-    <Row gap="xs" aria-live="polite">
+    <Row gap="xs" top aria-live="polite">
       {lines.map((line) => (
         <Total
           key={line.code}

@@ -73,7 +73,8 @@ export function Navigator({ exam, onOpen, onClose }: Props): ReactNode {
         data={parts}
         renderItem={drawPart}
         keyExtractor={({ domain }) => domain}
-        initialNumToRender={3}
+        initialNumToRender={1}
+        updateCellsBatchingPeriod={0}
         maxToRenderPerBatch={2}
         initialScrollIndex={parts.findLastIndex(({ first }) => first <= currentIndex)}
         getItemLayout={(_, index) => ({

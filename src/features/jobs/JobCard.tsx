@@ -30,7 +30,7 @@ export function JobCard({ branch, standing, estimate, onPick }: Props): ReactNod
   const target: TagProps[] = isTarget
     ? [{ label: 'Your target', tone: 'selected', icon: 'locate' }]
     : [];
-  const tags = [...target, ...(verdict ? verdictTags(verdict, job) : [])];
+  const tags = [...target, ...(verdict && estimate ? verdictTags(verdict, estimate, job) : [])];
   return (
     <>
       <Card

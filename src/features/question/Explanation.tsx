@@ -6,6 +6,7 @@ import { Column } from '@/components/Layout';
 import { Entry } from '@/components/List';
 import { MathText } from '@/components/MathText';
 import { Text } from '@/components/Text';
+import { findFigure } from '@/content/figures';
 import { topicOf } from '@/content/topics';
 import { useNav } from '@/hooks/use-nav';
 import { choiceLetter } from '@/lib/choice-letter';
@@ -22,7 +23,7 @@ interface PartProps {
 
 function Part({ title, tone, children }: PartProps): ReactNode {
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <Text variant="overline" role="heading" tone={tone} muted>
         {title}
       </Text>
@@ -44,15 +45,21 @@ export function Explanation({ question, chosen }: Props): ReactNode {
   const notes = distractorNotes
     .map((text, index) => ({ text, index, mark: choiceLetter(index) }))
     .filter(({ index }) => index !== correctIndex);
+  // The sheet covers the choices, so each is repeated above what is said of it.
+  const worded = !findFigure(domain, question.imageAsset)?.choices;
+  const choice = (index: number): ReactNode =>
+    worded && <MathText variant="strong">{question.choices[index] ?? ''}</MathText>;
   const own = notes.find(({ index }) => index === chosen);
   return (
     <Column gap="xl">
       {own && (
         <Part title={`Why not ${own.mark}`} tone="wrong">
+          {choice(own.index)}
           <MathText>{own.text}</MathText>
         </Part>
       )}
       <Part title={`Why ${choiceLetter(correctIndex)} is right`} tone="primary">
+        {choice(correctIndex)}
         <MathText>{explanation}</MathText>
       </Part>
       {workedSteps && (
@@ -61,11 +68,16 @@ export function Explanation({ question, chosen }: Props): ReactNode {
         </Part>
       )}
       <Part title="Why the others fail">
-        {notes
-          .filter((note) => note !== own)
-          .map(({ mark, text }) => (
-            <Marked key={mark} mark={mark} text={text} />
-          ))}
+        <Column>
+          {notes
+            .filter((note) => note !== own)
+            .map(({ mark, text, index }) => (
+              <Marked key={mark} mark={mark}>
+                {choice(index)}
+                <MathText>{text}</MathText>
+              </Marked>
+            ))}
+        </Column>
       </Part>
       <Card tile onPress={() => nav.push('Lesson', { topic, fromQuestion: true })}>
         <Entry icon="school" tone={domain} title="Read the lesson" detail={topic.name}>

@@ -10,12 +10,12 @@ import { useTheme } from '@/theme/use-theme';
 
 interface MarkedProps {
   mark: string;
-  text: string;
   tone?: ToneName;
+  children: ReactNode;
 }
 
-/** A line of text after a small numbered or lettered badge. */
-export function Marked({ mark, text, tone = 'neutral' }: MarkedProps): ReactNode {
+/** Text after a small numbered or lettered badge. */
+export function Marked({ mark, tone = 'neutral', children }: MarkedProps): ReactNode {
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <Row top>
@@ -24,7 +24,9 @@ export function Marked({ mark, text, tone = 'neutral' }: MarkedProps): ReactNode
           {mark}
         </Text>
       </View>
-      <MathText grow>{text}</MathText>
+      <Column gap="none" grow>
+        {children}
+      </Column>
     </Row>
   );
 }
@@ -33,7 +35,9 @@ export function Steps({ steps, tone }: { steps: string[]; tone: ToneName }): Rea
   return (
     <Column gap="sm">
       {steps.map((step, index) => (
-        <Marked key={index} mark={`${index + 1}`} text={step} tone={tone} />
+        <Marked key={index} mark={`${index + 1}`} tone={tone}>
+          <MathText>{step}</MathText>
+        </Marked>
       ))}
     </Column>
   );

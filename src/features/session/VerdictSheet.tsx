@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { Later } from '@/components/Later';
 import { SheetFrame } from '@/components/SheetFrame';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -63,13 +64,15 @@ export function VerdictSheet({
         onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
         contentContainerStyle={styles.body}
       >
-        <Explanation question={question} chosen={chosen} />
+        <Later>
+          <Explanation question={question} chosen={chosen} />
+        </Later>
       </ScrollView>
     </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', bottom: 0, maxHeight: '66%' },
+  sheet: { position: 'absolute', bottom: 0, height: '66%' },
   body: { padding: space.lg },
 });

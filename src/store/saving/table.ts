@@ -21,6 +21,8 @@ interface Page<Row> {
   rows: Map<string, Row>;
   whole: boolean;
   writable: boolean;
+  /** The length of its JSON, when that is known. */
+  characters?: number;
 }
 
 export interface Table<Row> {
@@ -48,8 +50,13 @@ function decodePage<Row>(
   return { value, whole };
 }
 
-function hasRoom<Row>({ rows }: Page<Row>, row: Row): boolean {
-  return rows.size < PAGE_ROWS && JSON.stringify([...rows.values(), row]).length <= PAGE_CHARACTERS;
+function charactersWith<Row>(page: Page<Row>, row: Row): number {
+  page.characters ??= JSON.stringify([...page.rows.values()]).length;
+  return page.characters + `,${JSON.stringify(row)}`.length;
+}
+
+function hasRoom<Row>(page: Page<Row>, row: Row): boolean {
+  return page.rows.size < PAGE_ROWS && charactersWith(page, row) <= PAGE_CHARACTERS;
 }
 
 /** Rows stored as JSON arrays under `name`, `name.1`, `name.2` and so on, among `keys`. */
@@ -75,9 +82,13 @@ export async function openTable<Row>(
   );
 
   const pages: Page<Row>[] = [...readings];
-  const merged = new Map<string, Row>();
-  for (const page of pages) page.rows.forEach((row, key) => merged.set(key, row));
-  let known = [...merged.values()];
+  const holders = new Map<string, Page<Row>>();
+  for (const page of pages) page.rows.forEach((_, key) => holders.set(key, page));
+  let known: Row[] = [];
+  holders.forEach(({ rows }, key) => {
+    const row = rows.get(key);
+    if (row) known.push(row);
+  });
   const unwritten = new Set<Page<Row>>();
 
   function pageWithRoom(row: Row): Page<Row> {
@@ -96,22 +107,29 @@ export async function openTable<Row>(
 
   function put(row: Row): void {
     const key = keyOf(row);
-    const holder = pages.findLast(({ rows }) => rows.has(key));
+    const holder = holders.get(key);
     if (holder?.rows.get(key) === row) return;
     const page = holder?.writable ? holder : pageWithRoom(row);
+    page.characters = page === holder ? undefined : charactersWith(page, row);
     page.rows.set(key, row);
+    holders.set(key, page);
     unwritten.add(page);
   }
 
   function remove(key: string): void {
+    holders.delete(key);
     for (const page of pages) if (page.writable && page.rows.delete(key)) unwritten.add(page);
   }
 
   async function write(rows: Row[]): Promise<void> {
     if (rows !== known) {
-      const moved = rows.filter((row, index) => row !== known[index]);
+      // Changes come near the end, so what is the same before them is passed over quickly.
+      let same = 0;
+      while (same < rows.length && rows[same] === known[same]) same++;
+      const [now, before] = [rows.slice(same), known.slice(same)];
+      const moved = now.filter((row, index) => row !== before[index]);
       const kept = new Set(moved.map(keyOf));
-      const displaced = known.filter((row, index) => row !== rows[index]).map(keyOf);
+      const displaced = before.filter((row, index) => row !== now[index]).map(keyOf);
       displaced.filter((key) => !kept.has(key)).forEach(remove);
       moved.forEach(put);
       known = rows;
