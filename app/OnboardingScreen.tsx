@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -8,6 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Screen, Scroll } from '@/components/Screen';
 import { NEW_PROFILE } from '@/domain/study/profile';
 import { STEPS } from '@/features/onboarding/steps';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useActions } from '@/store/hooks';
 
 /** The answers are saved only at the end, so Skip leaves them all empty. */
@@ -15,14 +15,8 @@ export function OnboardingScreen(): ReactNode {
   const { changeSettings, setBranch } = useActions();
   const [index, setIndex] = useState(0);
   const [draft, setDraft] = useState(NEW_PROFILE);
-  useEffect(() => {
-    if (index === 0 || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIndex(index - 1);
-      return true;
-    });
-    return () => listener.remove();
-  }, [index]);
+  const back = (): void => setIndex(index - 1);
+  useBackButton(index > 0 ? back : undefined);
 
   const { content, ...message } = STEPS[index] ?? STEPS[0];
   const finish = (): void => {
@@ -32,12 +26,7 @@ export function OnboardingScreen(): ReactNode {
   };
   const header = (
     <>
-      <IconButton
-        icon="arrow-back"
-        label="Back"
-        disabled={index === 0}
-        onPress={() => setIndex(index - 1)}
-      />
+      <IconButton icon="arrow-back" label="Back" disabled={index === 0} onPress={back} />
       <ProgressBar share={(index + 1) / STEPS.length} grow />
       <Button
         plain

@@ -5,6 +5,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { OverlayHost } from '@/components/Overlay';
 import { StorageNotice } from '@/features/notices/StorageNotice';
 import type { Services } from '@/lib/services';
 import { ServicesContext, StoreContext } from '@/store/hooks';
@@ -30,10 +31,12 @@ export function Root({ services }: { services: Services }): ReactNode {
             {store && (
               <StoreContext value={store}>
                 <Housekeeping />
-                <ErrorBoundary>
-                  <Navigation />
-                </ErrorBoundary>
-                <StorageNotice />
+                <StorageNotice>
+                  <ErrorBoundary>
+                    <Navigation />
+                    <OverlayHost />
+                  </ErrorBoundary>
+                </StorageNotice>
               </StoreContext>
             )}
           </ServicesContext>

@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Saved } from '@/types/study';
 
@@ -43,12 +42,10 @@ export function DevApp(): ReactNode {
         style={styles.latch}
       />
       {panelOpen && (
-        <SafeAreaProvider style={StyleSheet.absoluteFill}>
-          <DevPanel
-            onReinstall={(saved) => void restartWith(saved)}
-            onClose={() => setPanelOpen(false)}
-          />
-        </SafeAreaProvider>
+        <DevPanel
+          onReinstall={(saved) => void restartWith(saved)}
+          onClose={() => setPanelOpen(false)}
+        />
       )}
     </View>
   );

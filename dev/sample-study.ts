@@ -29,6 +29,7 @@ const SKILL: Record<Domain, number> = {
 const GROWTH = 0.2;
 
 const DRILL_LENGTH = 10;
+const EXAM_DAYS = 0.08;
 
 interface Sample {
   answers: number;
@@ -82,7 +83,7 @@ export function sampleStudy({ answers, days, now, seed }: Sample): Saved {
   study = play(startExam(study, 'A', contextAt(yesterday)), yesterday, chooseInExam);
   const exam = study.sessions.at(-1);
   const { attempts, sessions, mistakes, profile } = exam
-    ? submitExam(study, exam, contextAt(yesterday))
+    ? submitExam(study, exam, contextAt(yesterday + EXAM_DAYS / days))
     : study;
 
   return {

@@ -125,7 +125,7 @@ function drive(page, url) {
 /** Every test also fails on a page error, a console error or a request that leaves the app. */
 export const test = base.extend({
   site: [
-    async ({}, provide) => {
+    async ({ playwright: _ }, provide) => {
       const site = await serve('dev/dist');
       await provide(site);
       site.close();

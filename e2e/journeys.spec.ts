@@ -25,7 +25,7 @@ test('three weeks to reach AFQT 50 with weak math', async ({ app }) => {
   await app.tap('Set goal');
 
   await app.tap(/Placement check/);
-  await app.finish((index, question) => (isMath(question) ? index % 3 === 0 : index % 6 > 0));
+  await app.finish((index, question) => (isMath(question) ? index % 3 === 0 : index < 16));
   await app.tap('Done');
   await app.tab('Scores');
   await app.sees(

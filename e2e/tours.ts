@@ -9,7 +9,7 @@ import { dayFromStart, HOUR, START } from './driver';
 const sampleMonth = () => sampleStudy({ answers: 600, days: 30, now: START, seed: 1 });
 
 /** An unlocked user with an unfinished drill of these questions. */
-export function inDrillOf(questions) {
+function inDrillOf(questions) {
   const questionIds = questions.map(({ id }) => id);
   const drill = {
     id: 'drill',
@@ -101,12 +101,19 @@ export const TOURS = {
       fractions: bank
         .inDomain('AR')
         .find(({ stem, choices }) => / \d+ \d\/\d/.test(stem) && /\//.test(choices[0])),
+      powers: bank.inDomain('MK').find(({ stem }) => stem.includes('⁻')),
+      roots: bank
+        .inDomain('MK')
+        .find(({ stem, choices }) => [stem, ...choices].every((text) => text.includes('√'))),
       word: bank.inDomain('WK').find(({ free, topic }) => free && topic === 'context'),
       passage: longest,
       pictures: withFigure('AO'),
     };
     await app.open(inDrillOf(Object.values(questions)));
     await stop('home-resume');
+    await app.tap(/^Dismiss/);
+    await stop('drop-session');
+    await app.tap('Keep it');
     await app.tap('Resume');
     await app.role('switch', 'Scratch pad').click();
     await app.role('img', 'Drawing area').click();
@@ -203,7 +210,6 @@ export const TOURS = {
     await app.tap('Submit exam');
     await stop('exam-submit');
     await app.tap('Keep working');
-    await app.tap('Close');
     await app.tap('Leave');
     await stop('exam-leave');
     await app.tap('Keep running');

@@ -54,8 +54,9 @@ test('a new user reaches a question in two taps and completes a quiz', async () 
   for (let index = 0; index < 10; index++) {
     await choose(index < 7);
     await tap('Check');
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       expect.stringMatching(index < 7 ? /^Correct/ : /^Incorrect/),
+      { queue: true },
     );
     await tap(index < 9 ? 'Next' : 'Finish');
   }

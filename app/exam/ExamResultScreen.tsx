@@ -7,6 +7,7 @@ import { Note } from '@/components/Note';
 import { Screen, Scroll } from '@/components/Screen';
 import { scales } from '@/content/scales';
 import { examEstimate } from '@/domain/scores/estimate';
+import { timeUsedMs } from '@/domain/study/exam';
 import { domainResults } from '@/domain/study/results';
 import { ScoreHero } from '@/features/review/ScoreHero';
 import { SubtestResults } from '@/features/review/SubtestResults';
@@ -37,7 +38,7 @@ export function ExamResultScreen({ route, navigation }: ScreenProps<'ExamResult'
       }
     >
       <Scroll>
-        <ScoreHero items={items} />
+        <ScoreHero items={items} clockMs={timeUsedMs(exam)} />
         {blanks > 0 && (
           <Note tone="accent" text={`${count(blanks, 'question')} left blank counted as wrong.`} />
         )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ExamRoom } from '@/features/exam/ExamRoom';
-import { LeaveGuard } from '@/features/room/LeaveGuard';
+import { TimedExit } from '@/features/room/TimedExit';
 import { useSession } from '@/store/hooks';
 import type { ScreenProps } from '@/types/routes';
 
@@ -11,7 +11,7 @@ export function ExamRoomScreen({ route }: ScreenProps<'ExamRoom'>): ReactNode {
   return (
     <>
       {exam.status === 'active' && <ExamRoom exam={exam} />}
-      <LeaveGuard session={exam} result="ExamResult" />
+      <TimedExit session={exam} result="ExamResult" />
     </>
   );
 }

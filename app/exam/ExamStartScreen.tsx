@@ -22,7 +22,7 @@ export function ExamStartScreen({ route, navigation }: ScreenProps<'ExamStart'>)
   const { questionIds, durationSec } = bank.form(formId);
   const start = (): void => {
     const sessionId = startExam(formId);
-    if (sessionId) navigation.replace('ExamRoom', { sessionId });
+    if (sessionId && navigation.isFocused()) navigation.replace('ExamRoom', { sessionId });
   };
   return (
     <Screen

@@ -4,7 +4,7 @@ import { bank } from '@/content/bank';
 import { currentPart } from '@/domain/study/parts';
 import { PartIntro } from '@/features/rehearsal/PartIntro';
 import { RehearsalRoom } from '@/features/rehearsal/RehearsalRoom';
-import { LeaveGuard } from '@/features/room/LeaveGuard';
+import { TimedExit } from '@/features/room/TimedExit';
 import { useSession } from '@/store/hooks';
 import type { ScreenProps } from '@/types/routes';
 
@@ -16,7 +16,7 @@ export function RehearsalScreen({ route }: ScreenProps<'Rehearsal'>): ReactNode 
   return (
     <>
       {part && <Stage rehearsal={rehearsal} part={part} />}
-      <LeaveGuard session={rehearsal} result="RehearsalResult" />
+      <TimedExit session={rehearsal} result="RehearsalResult" />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { BackHeader } from '@/components/Headers';
 import { Column } from '@/components/Layout';
 import { LongList, Screen } from '@/components/Screen';
@@ -31,7 +32,11 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
   return (
     <Screen
       header={<BackHeader title={`${MODE_NAMES[session.mode]} summary`} />}
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={
+        <DoubleTapGuard turn={0}>
+          <Button label="Done" onPress={navigation.goBack} />
+        </DoubleTapGuard>
+      }
     >
       <LongList
         ListHeaderComponent={head}

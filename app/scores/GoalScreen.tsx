@@ -8,7 +8,7 @@ import { Screen, Scroll } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { goalName } from '@/features/coach/goal-words';
 import { ScoreGoalForm } from '@/features/coach/ScoreGoalForm';
-import { useTarget } from '@/features/scores/use-scores';
+import { useTarget } from '@/features/scores/use-target';
 import { useActions } from '@/store/hooks';
 import type { ScreenProps } from '@/types/routes';
 

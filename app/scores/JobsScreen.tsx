@@ -7,7 +7,7 @@ import { LongList, Screen, Scroll } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { getBranch } from '@/content/branches';
 import { searchJobs, withinReach } from '@/domain/scores/jobs';
-import { BranchOptions } from '@/features/jobs/BranchPicker';
+import { BranchOptions } from '@/features/jobs/BranchOptions';
 import { JobCard } from '@/features/jobs/JobCard';
 import { JobFilters, type JobFilter } from '@/features/jobs/JobFilters';
 import { useStandings } from '@/features/jobs/use-standings';
@@ -36,7 +36,7 @@ export function JobsScreen({ route, navigation }: ScreenProps<'Jobs'>): ReactNod
   const pick = (code?: string): void => {
     const inBranch = code ? branchId : targetBranch;
     if (inBranch) setTargetJob(inBranch, code);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
   const header = (
     <BackHeader title={picking ? 'Pick a target job' : 'Jobs'}>

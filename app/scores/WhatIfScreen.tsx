@@ -12,7 +12,7 @@ import { GainStepper } from '@/features/coach/GainStepper';
 import { WhatIfTotals } from '@/features/coach/WhatIfTotals';
 import { LineScores } from '@/features/scores/LineScores';
 import { useScores } from '@/features/scores/use-scores';
-import { AFQT_DOMAINS, TECHNICAL_DOMAINS, type Domain } from '@/types/content';
+import { AFQT_FIRST, type Domain } from '@/types/content';
 
 export function WhatIfScreen(): ReactNode {
   const before = useScores().source?.estimate;
@@ -35,7 +35,7 @@ export function WhatIfScreen(): ReactNode {
           and nothing here is saved.
         </Text>
         <List>
-          {[...AFQT_DOMAINS, ...TECHNICAL_DOMAINS].map((domain) => {
+          {AFQT_FIRST.map((domain) => {
             const [from, to] = [before.accuracy[domain], after.accuracy[domain]];
             return (
               from !== undefined &&

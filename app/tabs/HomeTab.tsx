@@ -7,6 +7,7 @@ import { Column, Grid } from '@/components/Layout';
 import { Screen, Scroll } from '@/components/Screen';
 import { Tile } from '@/components/Tile';
 import { canStartQuiz } from '@/domain/study/access';
+import { QUIZ_LENGTH } from '@/domain/study/selection';
 import { TodayCard } from '@/features/coach/TodayCard';
 import { Banner } from '@/features/home/Banner';
 import { StreakPill } from '@/features/home/StreakPill';
@@ -41,7 +42,11 @@ export function HomeTab(): ReactNode {
             icon={quizReady ? 'flash' : 'lock-closed'}
             tone="accent"
             title="Quick Quiz"
-            detail={quizReady ? '10 questions in a few minutes' : 'Your next free one is tomorrow'}
+            detail={
+              quizReady
+                ? `${QUIZ_LENGTH} questions in a few minutes`
+                : 'Your next free one is tomorrow'
+            }
             onPress={start.quiz}
           />
           <Grid cellWidth={160}>

@@ -14,7 +14,8 @@ import { LineScores } from '@/features/scores/LineScores';
 import { ScoreLinks } from '@/features/scores/ScoreLinks';
 import { SourceChips } from '@/features/scores/SourceChips';
 import { PassedOverNote, RetestNote } from '@/features/scores/SourceNotes';
-import { useScores, useTarget } from '@/features/scores/use-scores';
+import { useScores } from '@/features/scores/use-scores';
+import { useTarget } from '@/features/scores/use-target';
 import { useStart } from '@/features/session/use-start';
 import { useProfile, useStudyPart } from '@/store/hooks';
 
@@ -52,7 +53,9 @@ export function ScoresTab(): ReactNode {
             <Button label="Take the placement check" onPress={start.placement} />
           </MascotMessage>
         )}
-        <ScoreLinks />
+        <Later>
+          <ScoreLinks />
+        </Later>
       </Scroll>
     </Screen>
   );

@@ -61,6 +61,7 @@ export function TextField({ label, error, ...input }: FieldProps & TextInputProp
       <TextInput
         aria-label={label}
         autoCorrect={false}
+        enterKeyHint="done"
         placeholderTextColor={muted}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

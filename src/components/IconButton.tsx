@@ -34,7 +34,7 @@ export function IconButton({
       {...(!disabled && spaceKey(role, onPress))}
       aria-label={label}
       aria-checked={on}
-      disabled={disabled}
+      disabled={Boolean(disabled)}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,

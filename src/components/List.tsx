@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Dimensions, Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { ToneName } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -36,7 +36,7 @@ export interface EntryProps {
 
 /** An icon beside a title and a line of detail. */
 export function Entry({ title, detail, icon, tone, children }: EntryProps): ReactNode {
-  const hasRoom = Dimensions.get('window').fontScale < LARGE_TEXT;
+  const hasRoom = useWindowDimensions().fontScale < LARGE_TEXT;
   return (
     <Row>
       {icon && hasRoom && <IconTile name={icon} tone={tone} size={40} />}

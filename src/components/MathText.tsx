@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Dimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { hasFraction, wordsWithFractions, type Piece } from '@/lib/fractions';
 import { typography } from '@/theme/typography';
@@ -15,18 +15,15 @@ interface Props extends Pick<TextProps, 'variant' | 'grow'> {
 }
 
 /** Text whose fractions are stacked, so that 2 3/4 cannot be read as 23/4. */
-export function MathText({ children, variant = 'body', grow }: Props): ReactNode {
-  const styles = useStyles();
-  if (!hasFraction(children)) {
-    return (
-      <Text variant={variant} grow={grow}>
-        {children}
-      </Text>
-    );
-  }
+export function MathText(props: Props): ReactNode {
+  return hasFraction(props.children) ? <StackedText {...props} /> : <Text {...props} />;
+}
 
+function StackedText({ children, variant = 'body', grow }: Props): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { fontSize } = typography[variant];
-  const columnGap = SPACE_WIDTH * fontSize * Dimensions.get('window').fontScale;
+  const columnGap = SPACE_WIDTH * fontSize * fontScale;
   const term = { fontSize: fontSize - 2, lineHeight: fontSize + 1, paddingHorizontal: 2 };
   const draw = (piece: Piece, index: number): ReactNode =>
     typeof piece === 'string' ? (

@@ -48,7 +48,8 @@ export function Raised({
       role="button"
       {...props}
       {...(!disabled && spaceKey(props.role ?? 'button', onPress))}
-      disabled={disabled}
+      // Android enables a view again only when this is false, not when it is missing.
+      disabled={Boolean(disabled)}
       onPress={() => onPress()}
       style={({ pressed }) => [surface, pressed && styles.sunk]}
     />

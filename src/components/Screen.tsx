@@ -1,9 +1,23 @@
 import type { ReactNode } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, View, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, space } from '@/theme/metrics';
 import { createStyles } from '@/theme/use-theme';
+
+/** On iOS a scroll view makes room for the keyboard and shows the focused field. On Android the frame does. */
+const KEYBOARD = {
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardDismissMode: 'interactive',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
 interface Props {
   /** Pinned above and below the children. A tab has neither, and its tab bar clears the home bar. */
@@ -19,11 +33,12 @@ export function Screen({ header, footer, children }: Props): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={Platform.OS === 'android'}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {header && <View style={[styles.column, styles.header]}>{header}</View>}
       <View style={styles.body}>{children}</View>
-      {header && (
+      {(header || footer) && (
         <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottom }]}>
           {footer && <View style={[styles.column, styles.actions]}>{footer}</View>}
         </View>
@@ -36,11 +51,7 @@ export function Screen({ header, footer, children }: Props): ReactNode {
 export function Scroll({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.column, styles.content]}
-    >
+    <ScrollView tabIndex={0} {...KEYBOARD} contentContainerStyle={[styles.column, styles.content]}>
       {children}
     </ScrollView>
   );
@@ -55,8 +66,7 @@ export function LongList<Item>(props: FlatListProps<Item>): ReactNode {
       updateCellsBatchingPeriod={0}
       maxToRenderPerBatch={4}
       windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...KEYBOARD}
       contentContainerStyle={[styles.column, styles.content, styles.list]}
       {...props}
     />

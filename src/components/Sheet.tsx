@@ -18,20 +18,19 @@ interface Props {
   footer?: ReactNode;
   /** False when the children are a list that does its own scrolling. */
   scrolls?: boolean;
-  /** A dialog over the sheet. iOS shows a second modal only from within the first. */
-  dialog?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet over the whole screen, closed by a swipe down. */
-export function Sheet({
-  title,
-  onClose,
-  footer,
-  scrolls = true,
-  dialog,
-  children,
-}: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  return (
+    <Overlay label={props.title} onClose={props.onClose} style={styles.overlay}>
+      <Panel {...props} />
+    </Overlay>
+  );
+}
+
+function Panel({ title, onClose, footer, scrolls = true, children }: Props): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom;
   const offset = useSpring(0, 160);
   const swipe = useSwipe({
@@ -49,28 +48,25 @@ export function Sheet({
     </>
   );
   return (
-    <Overlay label={title} covered={Boolean(dialog)} onClose={onClose} style={styles.overlay}>
-      <SheetFrame
-        offset={offset}
-        swipe={swipe}
-        heading={heading}
-        style={[styles.sheet, { paddingBottom }]}
-      >
-        {scrolls ? (
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
-      </SheetFrame>
-      {dialog}
-    </Overlay>
+    <SheetFrame
+      offset={offset}
+      swipe={swipe}
+      heading={heading}
+      style={[styles.sheet, { paddingBottom }]}
+    >
+      {scrolls ? (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer && (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </SheetFrame>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Animated, Pressable, useWindowDimensions, View } from 'react-native';
+import { Animated, Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
@@ -9,6 +9,9 @@ import { createStyles } from '@/theme/use-theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** VoiceOver knows tabs only as buttons in a tab bar. */
+const IOS = Platform.OS === 'ios';
 
 const RAIL_TAB = { width: 92, height: 72 };
 const BAR_HEIGHT = 52;
@@ -32,7 +35,7 @@ export function TabBar<Name extends string>({ tabs, current, onSelect }: Props<N
     : [styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }];
   return (
     <View style={[styles.frame, frame]}>
-      <View role="tablist" style={!hasRail && styles.row}>
+      <View accessibilityRole={IOS ? 'tabbar' : 'tablist'} style={!hasRail && styles.row}>
         <Animated.View
           style={[
             styles.pill,
@@ -45,7 +48,7 @@ export function TabBar<Name extends string>({ tabs, current, onSelect }: Props<N
           return (
             <Pressable
               key={name}
-              role="tab"
+              role={IOS ? 'button' : 'tab'}
               aria-label={name}
               aria-selected={index === current}
               onPress={() => onSelect(name)}

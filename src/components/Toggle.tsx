@@ -18,7 +18,7 @@ export function Toggle({ on, onChange, ...entry }: Props): ReactNode {
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!on)}>
       <ListRow {...entry}>
         <Switch
-          aria-label={entry.title}
+          accessibilityLabel={entry.title}
           value={on}
           onValueChange={onChange}
           trackColor={{ true: tones.primary.fill, false: edge }}

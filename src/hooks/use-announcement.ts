@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has a phone's screen reader say the text when it appears. In a browser, `role="alert"` does that. */
+/** Has a phone's screen reader say the text when it appears. In a browser, a live region does that. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text && Platform.OS !== 'web')
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   }, [text]);
 }

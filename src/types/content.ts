@@ -4,6 +4,7 @@ export type Domain = (typeof DOMAINS)[number];
 
 export const AFQT_DOMAINS: readonly Domain[] = ['AR', 'MK', 'WK', 'PC'];
 export const TECHNICAL_DOMAINS = DOMAINS.filter((domain) => !AFQT_DOMAINS.includes(domain));
+export const AFQT_FIRST = [...AFQT_DOMAINS, ...TECHNICAL_DOMAINS];
 
 export interface Question {
   id: string;

@@ -5,6 +5,7 @@ import type { Estimate } from '../scores/estimate';
 import { afqtFloor, routesTo } from '../scores/jobs';
 import { feeds, type Feed } from '../scores/line-score';
 import { judgeBy, linesThatMatter } from '../scores/verdict';
+import { shortestPath } from './path';
 
 export type Goal = { routes: Route[] } & (
   { kind: 'job'; job: Job } | { kind: 'score' | 'minimum'; job?: undefined }
@@ -28,7 +29,10 @@ export function goalOf(profile: Profile, branch: Branch | undefined, scales: Sca
     : { kind: 'minimum', routes: [[floor]] };
 }
 
-/** The subtests to work on for a goal, heaviest first. */
+/** The subtests to work on for a goal, heaviest first: those on its path, when it has one. */
 export function leversOf({ routes }: Goal, estimate: Estimate, scales: Scales): Feed[] {
-  return feeds(linesThatMatter(judgeBy(estimate, scales)(routes)), scales);
+  const all = feeds(linesThatMatter(judgeBy(estimate, scales)(routes)), scales);
+  const path = shortestPath(routes, estimate, scales);
+  const onPath = all.filter(({ domain }) => path.kind === 'gains' && path.gains[domain]);
+  return onPath.length > 0 ? onPath : all;
 }

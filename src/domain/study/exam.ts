@@ -81,3 +81,7 @@ export function secondsLeft({ deadlineAt }: Session, allowedSec: number, now: nu
 export function answeredCount({ questionIds, choices }: Session): number {
   return questionIds.filter((id) => choices?.[id]).length;
 }
+
+export function timeUsedMs({ startedAt, endedAt }: Session): number | undefined {
+  return endedAt ? Math.max(Date.parse(endedAt) - Date.parse(startedAt), 0) : undefined;
+}

@@ -17,7 +17,7 @@ import { DOMAINS } from '@/types/content';
 
 import { useStandings } from '../jobs/use-standings';
 import { verdictTags } from '../jobs/verdict-tags';
-import { useTarget } from '../scores/use-scores';
+import { useTarget } from '../scores/use-target';
 import { useStart } from '../session/use-start';
 import { goalName, pathInWords } from './goal-words';
 

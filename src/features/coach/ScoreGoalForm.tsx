@@ -9,7 +9,7 @@ import { readScore } from '@/domain/coach/score-entry';
 import { lineSpan } from '@/domain/scores/line-score';
 import { useActions, useProfile } from '@/store/hooks';
 
-import { useTarget } from '../scores/use-scores';
+import { useTarget } from '../scores/use-target';
 
 export function ScoreGoalForm({ onSaved }: { onSaved: () => void }): ReactNode {
   const { changeSettings } = useActions();

@@ -7,12 +7,13 @@ import { topicOf } from '@/content/topics';
 import { leversOf } from '@/domain/coach/goal';
 import { isStep, MISTAKES_PER_STEP, todaysStep, type Step } from '@/domain/coach/todays-step';
 import type { Estimate } from '@/domain/scores/estimate';
+import { MIN_ATTEMPTS } from '@/domain/study/readiness';
 import { activeSessions } from '@/domain/study/sessions';
 import { useNav } from '@/hooks/use-nav';
 import { count } from '@/lib/words';
 import { useStudy } from '@/store/hooks';
 
-import { useTarget } from '../scores/use-scores';
+import { useTarget } from '../scores/use-target';
 import { useStart } from '../session/use-start';
 import { SUBJECT_ICONS } from '../subjects/icons';
 import { goalName } from './goal-words';
@@ -33,7 +34,7 @@ export function TodayCard({ estimate }: { estimate: Estimate | undefined }): Rea
           icon: 'compass',
           tone: 'primary',
           title: 'Placement check',
-          detail: '20 free questions for a first read of your scores.',
+          detail: `${MIN_ATTEMPTS} free questions for a first read of your scores.`,
           onPress: start.placement,
         };
       case 'topic':

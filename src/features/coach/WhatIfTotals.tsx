@@ -6,10 +6,11 @@ import { scales } from '@/content/scales';
 import { scoreOn, type Estimate } from '@/domain/scores/estimate';
 import { withinReach } from '@/domain/scores/jobs';
 import { judgeBy } from '@/domain/scores/verdict';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { unique } from '@/lib/lists';
 
 import { useStandings } from '../jobs/use-standings';
-import { useTarget } from '../scores/use-scores';
+import { useTarget } from '../scores/use-target';
 
 interface TotalProps {
   label: string;
@@ -19,6 +20,7 @@ interface TotalProps {
 
 function Total({ label, before = 0, after }: TotalProps): ReactNode {
   const change = (after ?? before) - before;
+  useAnnouncement(change === 0 ? undefined : `${label} ${after}`);
   return (
     <Column accessible gap="none" center grow testID={`what-if-${label}`}>
       <Text variant="overline" muted center maxFontSizeMultiplier={1.3}>

@@ -11,13 +11,13 @@ import type { Session } from '@/types/study';
 import { Clock } from '../room/Clock';
 import { Room } from '../room/Room';
 import { useStopwatch } from '../room/use-stopwatch';
-import { Navigator } from './Navigator';
+import { QuestionGrid } from './QuestionGrid';
 import { SubmitDialog } from './SubmitDialog';
 
 /** One clock, any order, changeable answers and no explanations. */
 export function ExamRoom({ exam }: { exam: Session }): ReactNode {
   const { answer, goToQuestion, toggleFlag } = useActions();
-  const [overlay, setOverlay] = useState<'navigator' | 'submit'>();
+  const [overlay, setOverlay] = useState<'grid' | 'submit'>();
   const { id, formId, questionIds, currentIndex } = exam;
   const lap = useStopwatch(questionIds[currentIndex]);
   const question = bank.find(questionIds[currentIndex] ?? '');
@@ -31,7 +31,7 @@ export function ExamRoom({ exam }: { exam: Session }): ReactNode {
   };
   const footer = (
     <Row gap="sm">
-      <IconButton icon="apps" label="All questions" onPress={() => setOverlay('navigator')} />
+      <IconButton icon="apps" label="All questions" onPress={() => setOverlay('grid')} />
       <Button
         quiet
         grow
@@ -68,7 +68,14 @@ export function ExamRoom({ exam }: { exam: Session }): ReactNode {
       }
       footer={footer}
     >
-      {overlay === 'navigator' && <Navigator exam={exam} onOpen={open} onClose={close} />}
+      {overlay === 'grid' && (
+        <QuestionGrid
+          exam={exam}
+          onOpen={open}
+          onSubmit={() => setOverlay('submit')}
+          onClose={close}
+        />
+      )}
       {overlay === 'submit' && <SubmitDialog exam={exam} onClose={close} />}
     </Room>
   );

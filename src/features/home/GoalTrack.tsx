@@ -12,7 +12,7 @@ import { useStudy } from '@/store/hooks';
 import { radius, space } from '@/theme/metrics';
 import { createStyles, useTheme } from '@/theme/use-theme';
 
-import { useTarget } from '../scores/use-scores';
+import { useTarget } from '../scores/use-target';
 
 const DOT = 12;
 

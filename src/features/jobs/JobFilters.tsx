@@ -9,7 +9,7 @@ import { withinReach, type JobStanding, type Reach } from '@/domain/scores/jobs'
 import { unique } from '@/lib/lists';
 import type { Branch, BranchId } from '@/types/scores';
 
-import { BranchRow } from './BranchPicker';
+import { BranchRow } from './BranchOptions';
 
 export interface JobFilter {
   branchId: BranchId | undefined;

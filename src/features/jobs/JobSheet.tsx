@@ -36,6 +36,10 @@ export function JobSheet({
   const lines = verdict
     ? linesThatMatter(verdict)
     : [...job.routes.flat().map(({ line }) => line), scales.afqt];
+  const changeTarget = (): void => {
+    onClose();
+    setTargetJob(branch.id, isTarget ? undefined : job.code);
+  };
   return (
     <FeedSheet title={jobName(job)} lines={lines} estimate={estimate} onClose={onClose}>
       <Text variant="small" muted>
@@ -77,7 +81,7 @@ export function JobSheet({
         tone="selected"
         icon={isTarget ? 'close' : 'locate'}
         label={isTarget ? 'Remove as my target' : 'Make this my target'}
-        onPress={() => setTargetJob(branch.id, isTarget ? undefined : job.code)}
+        onPress={changeTarget}
       />
     </FeedSheet>
   );

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useActions, useStudyPart } from '@/store/hooks';
@@ -17,16 +21,26 @@ const MESSAGES = {
     'Your latest progress could not be saved. Free up some space on this device, then try again.',
 };
 
-/** A strip under every screen, for as long as there is trouble with saving. */
-export function StorageNotice(): ReactNode {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const { dismiss, save } = useActions();
+/** Puts a strip under the screens, for as long as there is trouble with saving. */
+export function StorageNotice({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
   const trouble = useStudyPart(({ storageTrouble }) => storageTrouble);
-  useAnnouncement(trouble && MESSAGES[trouble]);
-  if (!trouble) return null;
   return (
-    <Column gap="sm" style={[styles.strip, { paddingBottom: bottom + space.md }]}>
+    <>
+      <SafeAreaInsetsContext value={trouble ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {trouble && <Strip trouble={trouble} />}
+    </>
+  );
+}
+
+function Strip({ trouble }: { trouble: keyof typeof MESSAGES }): ReactNode {
+  const styles = useStyles();
+  const { dismiss, save } = useActions();
+  useAnnouncement(MESSAGES[trouble]);
+  return (
+    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.strip}>
       <Row gap="sm">
         <Icon name="warning" tone="wrong" />
         <Text variant="small" role="alert" maxFontSizeMultiplier={1.3} grow>
@@ -37,10 +51,10 @@ export function StorageNotice(): ReactNode {
       {trouble === 'write' && (
         <Button quiet small tone="wrong" label="Try again" onPress={() => void save()} />
       )}
-    </Column>
+    </SafeAreaView>
   );
 }
 
 const useStyles = createStyles(({ tones }) => ({
-  strip: { padding: space.md, backgroundColor: tones.wrong.tint },
+  strip: { gap: space.sm, padding: space.md, backgroundColor: tones.wrong.tint },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Pose } from '@/components/mascot/art';
 import type { Profile } from '@/types/study';
 
-import { BranchOptions } from '../jobs/BranchPicker';
+import { BranchOptions } from '../jobs/BranchOptions';
 import { ExamDateField } from '../settings/ExamDateField';
 import { ReminderFields } from '../settings/ReminderFields';
 import { Welcome } from './Welcome';

@@ -9,7 +9,7 @@ import { useNav } from '@/hooks/use-nav';
 import { recordOf, sortBy } from '@/lib/lists';
 import { percent } from '@/lib/words';
 import { useStudyPart } from '@/store/hooks';
-import { AFQT_DOMAINS, DOMAINS, TECHNICAL_DOMAINS } from '@/types/content';
+import { AFQT_FIRST, DOMAINS } from '@/types/content';
 
 import { SubjectMeter } from '../subjects/SubjectMeter';
 
@@ -28,7 +28,7 @@ export function AccuracyChart(): ReactNode {
       hint={`Your last ${LATEST_COUNTED} answers in each.${weakest} Tap one to drill it.`}
     >
       <List>
-        {[...AFQT_DOMAINS, ...TECHNICAL_DOMAINS].map((domain) => (
+        {AFQT_FIRST.map((domain) => (
           <ListCell key={domain} onPress={() => nav.navigate('Drill', { domain })}>
             <SubjectMeter domain={domain} share={shares[domain]} value={percent(shares[domain])} />
           </ListCell>

@@ -62,7 +62,7 @@ export function ChoiceButton({
       onPress={choose}
       style={picture ? styles.picture : styles.words}
     >
-      <Row spread>
+      <Row spread aria-hidden>
         <View style={[styles.badge, tone && { backgroundColor: tones[tone].fill }]}>
           <Text variant="label" color={tone && tones[tone].on} muted>
             {letter}
@@ -75,7 +75,11 @@ export function ChoiceButton({
         )}
         <View style={styles.mark}>{icon && <Icon name={icon} tone={tone} />}</View>
       </Row>
-      {picture && <DrawingView drawing={picture} />}
+      {picture && (
+        <View aria-hidden>
+          <DrawingView drawing={picture} />
+        </View>
+      )}
     </Raised>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { BackHeader } from '@/components/Headers';
 import { MascotMessage } from '@/components/mascot/MascotMessage';
 import { Note } from '@/components/Note';
@@ -25,7 +26,11 @@ export function PartIntro({ rehearsal, part }: { rehearsal: Session; part: Part 
   return (
     <Screen
       header={<BackHeader title={`Subtest ${domains.indexOf(domain) + 1} of ${domains.length}`} />}
-      footer={<Button label="Start the clock" onPress={() => startPart(rehearsal.id)} />}
+      footer={
+        <DoubleTapGuard turn={first}>
+          <Button label="Start the clock" onPress={() => startPart(rehearsal.id)} />
+        </DoubleTapGuard>
+      }
     >
       <Scroll>
         {ranOut && (

@@ -15,8 +15,14 @@ const MOODS = [
   { from: 1, pose: 'cheer', words: 'A clean sweep.' },
 ] as const;
 
+interface Props {
+  items: ItemResult[];
+  /** The time on an exam's clock. Other sessions add up the time of their answers. */
+  clockMs?: number;
+}
+
 /** A finished session's score, accuracy and time. */
-export function ScoreHero({ items }: { items: ItemResult[] }): ReactNode {
+export function ScoreHero({ items, clockMs }: Props): ReactNode {
   const right = items.filter(({ outcome }) => outcome === 'right').length;
   const share = right / Math.max(items.length, 1);
   const { pose, words } = MOODS.findLast(({ from }) => share >= from) ?? MOODS[0];
@@ -37,7 +43,7 @@ export function ScoreHero({ items }: { items: ItemResult[] }): ReactNode {
           {
             icon: 'time',
             tone: 'selected',
-            value: clockTime(sumBy(items, ({ timeMs }) => timeMs) / 1000),
+            value: clockTime((clockMs ?? sumBy(items, ({ timeMs }) => timeMs)) / 1000),
             label: 'time',
           },
           { icon: 'refresh', tone: 'wrong', value: items.length - right, label: 'missed' },

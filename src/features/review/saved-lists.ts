@@ -1,14 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import type { Pose } from '@/components/mascot/art';
-import { bank } from '@/content/bank';
-import { listed } from '@/domain/study/access';
-import { useNav } from '@/hooks/use-nav';
-import { useStudy } from '@/store/hooks';
 import type { ToneName } from '@/theme/colors';
-import type { Question } from '@/types/content';
 import type { ReviewList } from '@/types/study';
-
-import { useStart } from '../session/use-start';
 
 interface ListLook {
   title: string;
@@ -43,28 +36,3 @@ export const SAVED_LISTS: Record<ReviewList, ListLook> = {
     },
   },
 };
-
-interface SavedList {
-  questions: Question[];
-  open: (question: Question) => void;
-}
-
-/** An answered question opens on the user's last answer. One never answered is asked first. */
-export function useSavedList(list: ReviewList): SavedList {
-  const nav = useNav();
-  const start = useStart();
-  const study = useStudy();
-  const questions = listed(list, study, bank);
-  const open = (question: Question): void => {
-    const answered = questions.filter(({ id }) => study.history.seen.has(id));
-    if (!answered.includes(question)) return start.question(question);
-    nav.navigate('Answers', {
-      answers: answered.map(({ id }) => ({
-        questionId: id,
-        chosenIndex: study.history.seen.get(id)?.chosenIndex,
-      })),
-      start: answered.indexOf(question),
-    });
-  };
-  return { questions, open };
-}

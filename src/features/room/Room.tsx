@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen, Scroll } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useNav } from '@/hooks/use-nav';
 import { space } from '@/theme/metrics';
 
@@ -18,6 +19,8 @@ interface Props extends QuestionViewProps {
   answered: number;
   clock?: ReactNode;
   footer: ReactNode;
+  /** Takes the place of going back. */
+  onLeave?: () => void;
   /** Drawn over the bottom of the question. */
   children?: ReactNode;
 }
@@ -29,6 +32,7 @@ export function Room({
   answered,
   clock,
   footer,
+  onLeave,
   children,
   question,
   chosen,
@@ -38,9 +42,12 @@ export function Room({
 }: Props): ReactNode {
   const nav = useNav();
   const [padOpen, setPadOpen] = useState(false);
+  const padShown = padOpen && !graded;
+  const closePad = (): void => setPadOpen(false);
+  useBackButton(padShown ? closePad : onLeave);
   const header = (
     <>
-      <IconButton icon="close" label="Leave" onPress={nav.goBack} />
+      <IconButton icon="close" label="Leave" onPress={onLeave ?? nav.goBack} />
       <ProgressBar share={answered / total} grow />
       <Text
         variant="label"
@@ -79,7 +86,7 @@ export function Room({
         />
         {graded && <View style={styles.underSheet} />}
       </Scroll>
-      <ScratchPad page={question.id} open={padOpen && !graded} onClose={() => setPadOpen(false)} />
+      <ScratchPad page={question.id} open={padShown} onClose={closePad} />
       {children}
     </Screen>
   );

@@ -11,7 +11,7 @@ import type { Source } from '@/domain/scores/sources';
 
 import { AfqtScale } from './AfqtScale';
 import { useBasis } from './use-basis';
-import { useTarget } from './use-scores';
+import { useTarget } from './use-target';
 
 export function AfqtCard({ source }: { source: Source }): ReactNode {
   const { estimate, kind } = source;

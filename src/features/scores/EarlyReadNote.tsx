@@ -8,7 +8,7 @@ import { feeds } from '@/domain/scores/line-score';
 import { inWords } from '@/lib/words';
 
 import { useStart } from '../session/use-start';
-import { useTarget } from './use-scores';
+import { useTarget } from './use-target';
 
 /** Names the subtests behind the scores on show that have too few answers, and offers their drill. */
 export function EarlyReadNote({ estimate }: { estimate: Estimate }): ReactNode {

@@ -12,10 +12,10 @@ import { judgeBy, type Check } from '@/domain/scores/verdict';
 import { sortBy } from '@/lib/lists';
 import type { LineScoreDef } from '@/types/scores';
 
-import { BranchPrompt } from '../jobs/BranchPicker';
+import { BranchPrompt } from '../jobs/BranchOptions';
 import { checkTag } from '../jobs/verdict-tags';
 import { FeedSheet } from './FeedSheet';
-import { useTarget } from './use-scores';
+import { useTarget } from './use-target';
 
 /** The Navy and the Coast Guard have dozens of sums, so only the first few show at once. */
 const SUMS_SHOWN = 4;

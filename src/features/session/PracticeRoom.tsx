@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { bank } from '@/content/bank';
 import { useNav } from '@/hooks/use-nav';
 import { feelVerdict } from '@/lib/haptics';
@@ -9,7 +11,6 @@ import type { Session } from '@/types/study';
 import { BookmarkButton } from '../question/BookmarkButton';
 import { Room } from '../room/Room';
 import { useStopwatch } from '../room/use-stopwatch';
-import { CheckButton } from './CheckButton';
 import { VerdictSheet } from './VerdictSheet';
 
 /** Choose, check, read why, go on. */
@@ -25,17 +26,27 @@ export function PracticeRoom({ session }: { session: Session }): ReactNode {
   if (!question) return null;
 
   const graded = shown < currentIndex;
-  const last = shown === questionIds.length - 1;
+  const finished = session.status === 'submitted';
   const check = (): void => {
     if (chosen === undefined) return;
     answer(id, { question, index: chosen, timeMs: lap() });
     feelVerdict(chosen === question.correctIndex);
   };
   const next = (): void => {
-    if (last) return nav.replace('Summary', { sessionId: id });
     setShown(currentIndex);
     setChosen(undefined);
   };
+  const finish = (): void => nav.replace('Summary', { sessionId: id });
+  const onward = finished ? { label: 'Finish', onPress: finish } : { label: 'Next', onPress: next };
+  const footer = (
+    <DoubleTapGuard turn={currentIndex}>
+      {graded ? (
+        <Button {...onward} />
+      ) : (
+        <Button label="Check" disabled={chosen === undefined} onPress={check} />
+      )}
+    </DoubleTapGuard>
+  );
   return (
     <Room
       index={shown}
@@ -46,15 +57,8 @@ export function PracticeRoom({ session }: { session: Session }): ReactNode {
       graded={graded}
       onChoose={setChosen}
       tools={<BookmarkButton questionId={question.id} />}
-      footer={
-        <CheckButton
-          graded={graded}
-          last={last}
-          disabled={chosen === undefined}
-          onCheck={check}
-          onNext={next}
-        />
-      }
+      footer={footer}
+      onLeave={finished ? finish : undefined}
     >
       {graded && chosen !== undefined && <VerdictSheet question={question} chosen={chosen} />}
     </Room>

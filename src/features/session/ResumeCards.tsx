@@ -1,31 +1,56 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ActionCard } from '@/components/ActionCard';
+import { Dialog } from '@/components/Dialog';
 import { bank } from '@/content/bank';
 import { resumable } from '@/domain/study/access';
 import { useNav } from '@/hooks/use-nav';
 import { useActions, useStudy } from '@/store/hooks';
+import type { Session } from '@/types/study';
 
 import { ContinueExamCard } from '../exam/ContinueExamCard';
 import { MODE_NAMES, roomOf } from './modes';
 
-/** A card for each unfinished session. */
-export function ResumeCards(): ReactNode {
+function ResumeCard({
+  session: { id, mode, currentIndex, questionIds },
+}: {
+  session: Session;
+}): ReactNode {
   const nav = useNav();
   const { abandon } = useActions();
-  return resumable(useStudy(), bank).map((session) => {
-    const { id, mode, currentIndex, questionIds } = session;
-    if (mode === 'exam') return <ContinueExamCard key={id} exam={session} />;
-    return (
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
       <ActionCard
-        key={id}
         icon="play-forward"
         tone="selected"
         title="Resume"
         detail={`${MODE_NAMES[mode]} · question ${currentIndex + 1} of ${questionIds.length}`}
         onPress={() => nav.navigate(roomOf(mode), { sessionId: id })}
-        onDismiss={() => abandon(id)}
+        onDismiss={() => setAsking(true)}
       />
-    );
-  });
+      {asking && (
+        <Dialog
+          icon="close-circle"
+          tone="accent"
+          title="Drop the rest?"
+          message="The answers you gave still count, but you will not be able to resume."
+          actions={[{ label: 'Drop it', tone: 'wrong', onPress: () => abandon(id) }]}
+          closeLabel="Keep it"
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A card for each unfinished session. */
+export function ResumeCards(): ReactNode {
+  return resumable(useStudy(), bank).map((session) =>
+    session.mode === 'exam' ? (
+      <ContinueExamCard key={session.id} exam={session} />
+    ) : (
+      <ResumeCard key={session.id} session={session} />
+    ),
+  );
 }

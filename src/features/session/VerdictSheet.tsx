@@ -38,9 +38,7 @@ export function VerdictSheet({
 
   const right = chosen === question.correctIndex;
   const tone = right ? 'primary' : 'wrong';
-  const verdict = right
-    ? 'Correct'
-    : `Incorrect. The answer is ${choiceLetter(question.correctIndex)}.`;
+  const verdict = right ? 'Correct' : `Incorrect. It’s ${choiceLetter(question.correctIndex)}.`;
   useAnnouncement(verdict);
 
   const heading = (

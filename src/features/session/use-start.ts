@@ -9,6 +9,7 @@ import {
   type Draw,
   type Drill,
 } from '@/domain/study/selection';
+import { activeSessions } from '@/domain/study/sessions';
 import { useNav } from '@/hooks/use-nav';
 import { useStudyStore } from '@/store/hooks';
 import type { Domain, FormId, Question, Topic } from '@/types/content';
@@ -25,7 +26,7 @@ interface Start {
   mixedDrill: (domains: readonly Domain[]) => void;
   topic: (topic: Topic) => void;
   list: (list: ReviewList, limit?: number) => void;
-  question: (question: Question) => void;
+  question: (list: ReviewList, question: Question) => void;
   rehearsal: (domains: readonly Domain[]) => void;
   /** These two open the screen before the clock starts. */
   examSetup: (formId: FormId) => void;
@@ -59,11 +60,17 @@ export function useStart(how: 'navigate' | 'replace' = 'navigate'): Start {
       begin('drill', pickDrill({ domains, length: MIXED_DRILL_LENGTH }, draw())),
     topic: (topic) => begin('drill', pickTopicDrill(topic, draw()), topic.id),
     list: (list, limit) => begin(list, listed(list, state.getState(), bank).slice(0, limit)),
-    question: (question) => begin('drill', [question]),
+    question: (list, question) => begin(list, [question]),
     rehearsal: (domains) => begin('rehearsal', pickRehearsal(domains, draw())),
     examSetup: (formId) =>
       unlocked() ? go('ExamStart', { formId }) : go('Paywall', { kind: 'exam', formId }),
-    rehearsalSetup: () =>
-      unlocked() ? go('RehearsalSetup') : go('Paywall', { kind: 'rehearsal' }),
+    rehearsalSetup() {
+      const running = activeSessions(state.getState().sessions).find(
+        ({ mode }) => mode === 'rehearsal',
+      );
+      if (running) go('Rehearsal', { sessionId: running.id });
+      else if (unlocked()) go('RehearsalSetup');
+      else go('Paywall', { kind: 'rehearsal' });
+    },
   };
 }

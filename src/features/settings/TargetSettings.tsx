@@ -7,9 +7,9 @@ import { useNav } from '@/hooks/use-nav';
 import { useActions, useProfile } from '@/store/hooks';
 
 import { goalName } from '../coach/goal-words';
-import { BranchRow } from '../jobs/BranchPicker';
+import { BranchRow } from '../jobs/BranchOptions';
 import { jobName } from '../jobs/job-words';
-import { useTarget } from '../scores/use-scores';
+import { useTarget } from '../scores/use-target';
 
 const DIPLOMA = { value: false, label: 'High school diploma', detail: 'Or on the way to one' };
 const GED = { value: true, label: 'GED', detail: 'The services ask for a higher AFQT' };

@@ -24,7 +24,7 @@ interface Props {
 export function SubjectMeter({ domain, share = 0, value, detail }: Props): ReactNode {
   const { tones, line } = useTheme();
   return (
-    <Row accessible>
+    <Row>
       <IconTile name={SUBJECT_ICONS[domain]} tone={domain} size={36} />
       <Column gap="xs" grow>
         <Row gap="xs" wrap spread>

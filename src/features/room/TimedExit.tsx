@@ -11,8 +11,8 @@ interface Props {
   result: 'ExamResult' | 'RehearsalResult';
 }
 
-/** Asks before a timed session is left, and moves on to its result once it ends. */
-export function LeaveGuard({ session: { id, mode, status }, result }: Props): ReactNode {
+/** The two ways out of a timed session: to its result once it ends, or away after a question. */
+export function TimedExit({ session: { id, mode, status }, result }: Props): ReactNode {
   const nav = useNav();
   const { abandon } = useActions();
   const prompt = useLeavePrompt(status === 'active');

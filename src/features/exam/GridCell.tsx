@@ -14,7 +14,7 @@ interface Props {
   onOpen: (index: number) => void;
 }
 
-export function NavigatorCell({ index, answered, flagged, current, onOpen }: Props): ReactNode {
+export function GridCell({ index, answered, flagged, current, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const { accent } = useTheme().tones;
   const spoken = [

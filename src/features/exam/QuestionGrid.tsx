@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -14,8 +14,7 @@ import { sumBy } from '@/lib/lists';
 import { MIN_TARGET, space } from '@/theme/metrics';
 import type { Session } from '@/types/study';
 
-import { NavigatorCell } from './NavigatorCell';
-import { SubmitDialog } from './SubmitDialog';
+import { GridCell } from './GridCell';
 
 const TITLE_HEIGHT = 36;
 const CELLS_PER_ROW = 5;
@@ -26,12 +25,12 @@ const heightOf = ({ count }: Part): number =>
 interface Props {
   exam: Session;
   onOpen: (index: number) => void;
+  onSubmit: () => void;
   onClose: () => void;
 }
 
 /** Every question by subtest. It opens at the current subtest. */
-export function Navigator({ exam, onOpen, onClose }: Props): ReactNode {
-  const [submitting, setSubmitting] = useState(false);
+export function QuestionGrid({ exam, onOpen, onSubmit, onClose }: Props): ReactNode {
   const { questionIds, currentIndex, choices, flagged } = exam;
   const parts = partsOf(exam, bank);
   const answered = answeredCount(exam);
@@ -44,7 +43,7 @@ export function Navigator({ exam, onOpen, onClose }: Props): ReactNode {
       </Row>
       <Row gap="sm" wrap>
         {questionIds.slice(part.first, part.first + part.count).map((id, place) => (
-          <NavigatorCell
+          <GridCell
             key={id}
             index={part.first + place}
             answered={choices?.[id] !== undefined}
@@ -63,12 +62,11 @@ export function Navigator({ exam, onOpen, onClose }: Props): ReactNode {
         <Tag icon="square-outline" label={`${questionIds.length - answered} blank`} />
         <Tag icon="flag" tone="accent" label={`${flagged.length} flagged`} />
       </Row>
-      <Button label="Submit exam" onPress={() => setSubmitting(true)} />
+      <Button label="Submit exam" onPress={onSubmit} />
     </>
   );
-  const dialog = submitting && <SubmitDialog exam={exam} onClose={() => setSubmitting(false)} />;
   return (
-    <Sheet dialog={dialog} title="All questions" footer={footer} onClose={onClose} scrolls={false}>
+    <Sheet title="All questions" footer={footer} onClose={onClose} scrolls={false}>
       <FlatList
         data={parts}
         renderItem={drawPart}
