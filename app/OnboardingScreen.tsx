@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { MascotMessage } from '@/components/mascot/MascotMessage';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -36,17 +37,17 @@ export function OnboardingScreen(): ReactNode {
       />
     </>
   );
-  const last = index === STEPS.length - 1;
+  const onward =
+    index < STEPS.length - 1
+      ? { label: 'Continue', onPress: () => setIndex(index + 1) }
+      : { label: 'Get started', onPress: finish };
+  const footer = (
+    <DoubleTapGuard turn={index}>
+      <Button {...onward} />
+    </DoubleTapGuard>
+  );
   return (
-    <Screen
-      header={header}
-      footer={
-        <Button
-          label={last ? 'Get started' : 'Continue'}
-          onPress={last ? finish : () => setIndex(index + 1)}
-        />
-      }
-    >
+    <Screen header={header} footer={footer}>
       <Scroll key={index}>
         <MascotMessage {...message} />
         {content(draft, (change) => setDraft((before) => ({ ...before, ...change })))}

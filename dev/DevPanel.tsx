@@ -12,7 +12,7 @@ import { timestamp } from '@/domain/study/days';
 import type { Saved } from '@/types/study';
 
 import { useControls } from './controls';
-import { sampleStudy } from './sample-study';
+import { sampleMonth } from './sample-study';
 import { standIns } from './stand-ins';
 
 const JUMPS = {
@@ -36,8 +36,7 @@ export function DevPanel({ onReinstall, onClose }: Props): ReactNode {
   const { clockOffsetMs, store, storeDelayMs, owned, permission, scheduledReminder } =
     useControls();
   const time = useControls(() => timestamp(standIns.clock.now()).slice(0, 16).replace('T', ' '));
-  const loadSample = (): void =>
-    onReinstall(sampleStudy({ answers: 600, days: 30, now: standIns.clock.now(), seed: 1 }));
+  const loadSample = (): void => onReinstall(sampleMonth(standIns.clock.now()));
   return (
     <Sheet title="Dev panel" onClose={onClose}>
       <Section title="Data">

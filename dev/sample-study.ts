@@ -26,7 +26,7 @@ const SKILL: Record<Domain, number> = {
   MC: 0.55,
   AO: 0.7,
 };
-const GROWTH = 0.2;
+const GROWTH = 0.1;
 
 const DRILL_LENGTH = 10;
 const EXAM_DAYS = 0.08;
@@ -101,4 +101,8 @@ export function sampleStudy({ answers, days, now, seed }: Sample): Saved {
       examDate: shiftDay(localDay(now), 21),
     },
   };
+}
+
+export function sampleMonth(now: number): Saved {
+  return sampleStudy({ answers: 600, days: 30, now, seed: 9 });
 }

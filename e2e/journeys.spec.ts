@@ -8,7 +8,7 @@ const isMath = ({ domain }) => domain === 'AR' || domain === 'MK';
 async function takeTopicStep(app) {
   await app.tap(/^Today’s step .* The most to gain/i);
   await app.sees('Worked example');
-  await app.tap('Practice this topic');
+  await app.tap('Practice this');
   const questions = await app.finish();
   await app.tap('Done');
   await app.sees('Done for today');

@@ -1,6 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { bank } from '@/content/bank';
+import { DOMAINS } from '@/types/content';
+
 import { saved } from '../test/saved';
+import { attempt } from '../test/study';
 import { dayFromStart, test } from './driver';
 
 const OFFLINE = "Can't reach the store. Try again when online.";
@@ -50,3 +54,16 @@ for (const store of ['offline', 'silent']) {
     await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
   });
 }
+
+test('once the free questions are spent, Scores says why it stays an early read', async ({
+  app,
+}) => {
+  const free = DOMAINS.flatMap(bank.inDomain).filter((question) => question.free);
+  await app.open(saved({}, { attempts: free.map((question) => attempt(question, true)) }));
+  await app.tab('Scores');
+  await app.sees('You have answered all the free ones');
+  await app.tap('Get more questions');
+  await app.tap('Buy');
+  await app.tap('Drill the gaps');
+  expect((await app.question()).free).toBe(false);
+});

@@ -2,11 +2,9 @@ import { bank } from '@/content/bank';
 import { timestamp } from '@/domain/study/days';
 import { sortBy } from '@/lib/lists';
 
-import { sampleStudy } from '../dev/sample-study';
+import { sampleMonth } from '../dev/sample-study';
 import { saved } from '../test/saved';
 import { dayFromStart, HOUR, START } from './driver';
-
-const sampleMonth = () => sampleStudy({ answers: 600, days: 30, now: START, seed: 1 });
 
 /** An unlocked user with an unfinished drill of these questions. */
 function inDrillOf(questions) {
@@ -136,7 +134,7 @@ export const TOURS = {
   },
 
   async 'a month of study'(app, stop) {
-    await app.open(sampleMonth());
+    await app.open(sampleMonth(START));
     await stop('home');
     await app.tap('Mistakes');
     await stop('mistakes');
@@ -162,7 +160,7 @@ export const TOURS = {
   },
 
   async 'scores and jobs'(app, stop) {
-    await app.open(sampleMonth());
+    await app.open(sampleMonth(START));
     await app.tab('Scores');
     await stop('scores');
     for (const [name, opener, closer] of [
@@ -186,7 +184,7 @@ export const TOURS = {
   },
 
   async 'an exam'(app, stop) {
-    await app.open(sampleMonth());
+    await app.open(sampleMonth(START));
     await app.tab('Exam');
     await app.tap(/^Form A January/);
     await stop('exam-result');

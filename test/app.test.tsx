@@ -110,13 +110,14 @@ test('going back steps through onboarding, and asks before leaving an exam', asy
 
 test('a screen that crashes offers a way back, with progress kept', async () => {
   await launch(saved({ examDate: '2027-01-10' }));
+  await tap('Practice');
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => undefined),
     jest.spyOn(bank, 'inDomain').mockImplementation(() => {
       throw new Error('The bank is broken');
     }),
   ];
-  await tap('Practice');
+  await tap('Word Knowledge');
   spies.forEach((spy) => spy.mockRestore());
   sees('Something went wrong');
   await tap('Back to Home');

@@ -33,7 +33,7 @@ export function RehearsalResultScreen({
           results={domainResults(items)}
           detail={paceInWords}
         />
-        <Note text="These answers count as practice, so they feed your practice estimate on the Scores tab." />
+        <Note text="Your answers count as practice and feed your practice estimate. Questions you did not reach are not recorded." />
       </Scroll>
     </Screen>
   );

@@ -85,7 +85,10 @@ export function DrillScreen({ route, navigation }: ScreenProps<'Drill'>): ReactN
             />
           )}
         </Section>
-        <Section title="Topics" hint="Each has a free two-minute lesson.">
+        <Section
+          title="Topics"
+          hint={`Each has a free two-minute lesson.${locked > 0 ? ' Until you unlock, their drills share this subtest’s free questions.' : ''}`}
+        >
           <Later>
             <TopicList domain={domain} />
           </Later>

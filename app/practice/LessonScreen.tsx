@@ -6,16 +6,21 @@ import { Screen, Scroll } from '@/components/Screen';
 import { findLesson } from '@/content/lessons';
 import { LessonView } from '@/features/practice/LessonView';
 import { useStart } from '@/features/session/use-start';
+import { useProfile } from '@/store/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactNode {
   const { topic, fromQuestion } = route.params;
   const start = useStart('replace');
+  const { unlocked } = useProfile();
   const lesson = findLesson(topic);
   const footer = fromQuestion ? (
     <Button label="Back to the question" onPress={navigation.goBack} />
   ) : (
-    <Button label="Practice this topic" onPress={() => start.topic(topic)} />
+    <Button
+      label={unlocked ? 'Practice this topic' : 'Practice this subtest'}
+      onPress={() => start.topic(topic)}
+    />
   );
   return (
     <Screen header={<BackHeader title="Lesson" />} footer={footer}>

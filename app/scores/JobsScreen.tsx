@@ -73,7 +73,7 @@ export function JobsScreen({ route, navigation }: ScreenProps<'Jobs'>): ReactNod
               alone
               pose="think"
               title={`No ${branch.name} job matches.`}
-              hint="Try fewer words, or another filter or branch."
+              hint="Job titles can be unusual. Try a career field, or another branch."
             />
           }
         />

@@ -33,6 +33,8 @@ export function WhatIfScreen(): ReactNode {
         <Text muted>
           Each tap is one more, or one fewer, right in every 10. The results are practice estimates,
           and nothing here is saved.
+          {before.thin.length > 0 &&
+            ' A subtest with few answers starts near your overall accuracy.'}
         </Text>
         <List>
           {AFQT_FIRST.map((domain) => {

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { Later } from '@/components/Later';
@@ -16,7 +17,7 @@ import { ScoresTab } from '../tabs/ScoresTab';
 import { whileFocused } from './while-focused';
 
 // Hidden tabs are detached, as they are by default on a phone, so that focus cannot reach them.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import type { ToneName } from '@/theme/colors';
 import { MIN_TARGET, radius, space } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
@@ -39,6 +40,7 @@ export function ActionCard({
   onDismiss,
 }: ActionCardProps): ReactNode {
   const { primary } = useTheme().tones;
+  const { roomForIcons } = useLayout();
   const arrow = main ? (
     <Raised tone="primary" look="filled" style={styles.go}>
       <Icon name="play" size={20} color={primary.on} />
@@ -50,7 +52,7 @@ export function ActionCard({
     <View style={styles.frame}>
       <Card tone={tone} onPress={onPress} style={[styles.card, onDismiss && styles.dismissible]}>
         <Row>
-          <IconTile name={icon} tone={tone} size={48} />
+          {roomForIcons && <IconTile name={icon} tone={tone} size={48} />}
           <Column gap="none" grow>
             {overline !== undefined && (
               <Text variant="overline" tone={tone}>

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import type { ToneName } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import { createStyles } from '@/theme/use-theme';
@@ -9,9 +10,6 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Raised } from './Raised';
 import { Text } from './Text';
-
-/** From this text scale up, an entry's icon gives way to its words. */
-const LARGE_TEXT = 1.5;
 
 /** Rows on one card, with a rule between them. */
 export function List({ children }: { children: ReactNode }): ReactNode {
@@ -36,10 +34,10 @@ export interface EntryProps {
 
 /** An icon beside a title and a line of detail. */
 export function Entry({ title, detail, icon, tone, children }: EntryProps): ReactNode {
-  const hasRoom = useWindowDimensions().fontScale < LARGE_TEXT;
+  const { roomForIcons } = useLayout();
   return (
     <Row>
-      {icon && hasRoom && <IconTile name={icon} tone={tone} size={40} />}
+      {icon && roomForIcons && <IconTile name={icon} tone={tone} size={40} />}
       <Column gap="none" grow>
         <Text variant="strong">{title}</Text>
         {detail !== undefined && (

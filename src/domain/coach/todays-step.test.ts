@@ -86,7 +86,7 @@ describe('near the test', () => {
     [7, 'exam'],
     [2, 'exam'],
     [1, 'rehearsal'],
-    [0, 'topic'],
+    [0, 'testDay'],
     [-1, 'topic'],
   ])('with %i days to go, the step is the %s', (days, kind) => {
     expect(stepFor(testIn(days)).kind).toBe(kind);

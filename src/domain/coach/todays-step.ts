@@ -23,6 +23,7 @@ export type Step =
   | ({ kind: 'topic' } & TopicRef)
   | { kind: 'rehearsal'; daysLeft: number }
   | { kind: 'exam'; daysLeft: number; formId: FormId }
+  | { kind: 'testDay' }
   | { kind: 'done' };
 
 /** Whether a session is of a kind that the coach sets, whoever started it. */
@@ -53,6 +54,8 @@ function timedStep({ profile, sessions }: Study, steps: Session[], today: Day): 
 export function todaysStep(study: Study, levers: Feed[], today: Day, bank: Bank): Step {
   const { history, profile, sessions } = study;
   if (history.total < MIN_ATTEMPTS && !profile.scoreSheet) return { kind: 'placement' };
+
+  if (profile.examDate === today) return { kind: 'testDay' };
 
   const steps = sessions.filter((session) => session.status === 'submitted' && isStep(session));
   const latest = steps.at(-1);

@@ -137,3 +137,8 @@ test('the starting point is the real scores, or else the first estimate', () => 
   expect(afqtOf(start({}))).toBe(17);
   expect(startingEstimate(practiced({ AR: [9, 19] }), scales)).toBeUndefined();
 });
+
+test('when an exam comes first, the starting point is the whole exam and not its first 20 items', () => {
+  const study = takeExam(paidStudy(), { right: (index) => index < 20 || index % 2 === 0 });
+  expect(afqtOf(startingEstimate(study, scales))).toBe(afqtOf(shown(study).estimate));
+});

@@ -59,3 +59,11 @@ test('a session goes on at the same question when the bank has lost an earlier o
   const stored = { ...latest(study), questionIds: ['AR-gone', ...ids(questions)], currentIndex: 2 };
   expect(latest(openStudy({ ...study, sessions: [stored] }, context()))).toEqual(latest(study));
 });
+
+test('days studied before the clock was set back are not counted again at launch', () => {
+  const study = [0, 1, 2, 3, 4, 1].reduce(
+    (before, day) => drill(before, bank.inDomain('WK').slice(0, 1), { now: daysLater(day) }),
+    paidStudy(),
+  );
+  expect(openStudy(study, context(daysLater(4))).profile.streakCount).toBe(5);
+});

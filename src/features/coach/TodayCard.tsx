@@ -7,6 +7,7 @@ import { topicOf } from '@/content/topics';
 import { leversOf } from '@/domain/coach/goal';
 import { isStep, MISTAKES_PER_STEP, todaysStep, type Step } from '@/domain/coach/todays-step';
 import type { Estimate } from '@/domain/scores/estimate';
+import { judgeBy } from '@/domain/scores/verdict';
 import { MIN_ATTEMPTS } from '@/domain/study/readiness';
 import { activeSessions } from '@/domain/study/sessions';
 import { useNav } from '@/hooks/use-nav';
@@ -27,6 +28,10 @@ export function TodayCard({ estimate }: { estimate: Estimate | undefined }): Rea
   // A step that is under way has its own card, to resume it.
   if (activeSessions(study.sessions).some(isStep)) return null;
 
+  const levers = estimate ? leversOf(goal, estimate, scales) : [];
+  const reached = estimate && judgeBy(estimate, scales)(goal.routes).status === 'meets';
+  const aim = reached ? 'a safer margin' : (goal.job?.code ?? goalName(goal));
+
   function cardFor(step: Step): ActionCardProps {
     switch (step.kind) {
       case 'placement':
@@ -42,7 +47,7 @@ export function TodayCard({ estimate }: { estimate: Estimate | undefined }): Rea
           icon: SUBJECT_ICONS[step.domain],
           tone: step.domain,
           title: topicOf(step).name,
-          detail: `The most to gain toward ${goal.job?.code ?? goalName(goal)}. A lesson and a drill, about 5 minutes.`,
+          detail: `The most to gain toward ${aim}. A lesson and a drill, about 5 minutes.`,
           onPress: () => nav.navigate('Lesson', { topic: topicOf(step) }),
         };
       case 'mistakes':
@@ -69,17 +74,25 @@ export function TodayCard({ estimate }: { estimate: Estimate | undefined }): Rea
           detail: `With ${count(step.daysLeft, 'day')} to go, set aside a few hours for a full sitting.`,
           onPress: () => start.examSetup(step.formId),
         };
+      case 'testDay':
+        return {
+          icon: 'sunny',
+          tone: 'accent',
+          title: 'It’s test day',
+          detail: 'No cramming. Eat, arrive early, and guess rather than run out of time.',
+        };
       case 'done':
         return {
           icon: 'checkmark-circle',
           tone: 'primary',
           title: 'Done for today',
-          detail: 'Tomorrow brings a new step. Anything more is a bonus.',
+          detail: `A new step comes tomorrow. Have more time? Drill toward ${aim}.`,
+          main: false,
+          onPress: () => start.mixedDrill(levers.map(({ domain }) => domain)),
         };
     }
   }
 
-  const levers = estimate ? leversOf(goal, estimate, scales) : [];
   return (
     <ActionCard
       main

@@ -2,9 +2,13 @@ import { useState } from 'react';
 
 import { scales } from '@/content/scales';
 import { readSheet, SHEET_INPUTS, type SheetFields } from '@/domain/coach/score-entry';
+import { sheetEstimate } from '@/domain/scores/estimate';
+import { judgeBy } from '@/domain/scores/verdict';
 import { recordOf } from '@/lib/lists';
 import { useActions, useProfile, useStudyPart } from '@/store/hooks';
 import type { ScoreSheet } from '@/types/study';
+
+import { useTarget } from '../scores/use-target';
 
 interface SheetForm {
   fields: SheetFields;
@@ -20,6 +24,7 @@ interface SheetForm {
 export function useSheetForm(): SheetForm {
   const { changeSettings, showSource } = useActions();
   const { scoreSheet } = useProfile();
+  const { goal } = useTarget();
   const today = useStudyPart((study) => study.today);
   const [status, setStatus] = useState<SheetForm['status']>('untouched');
   const [tried, setTried] = useState(false);
@@ -31,7 +36,9 @@ export function useSheetForm(): SheetForm {
 
   const finish = (saved: ScoreSheet | undefined): void => {
     changeSettings({ scoreSheet: saved });
-    showSource('sheet');
+    // A sheet too partial to judge the goal does not take the place of an estimate that can.
+    const verdict = saved && judgeBy(sheetEstimate(saved.scores, scales), scales)(goal.routes);
+    if (verdict?.status !== 'unknown') showSource('sheet');
     setStatus('done');
   };
   return {

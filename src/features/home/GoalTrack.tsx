@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { scales } from '@/content/scales';
-import { scoreOn } from '@/domain/scores/estimate';
+import { isEarlyRead, scoreOn } from '@/domain/scores/estimate';
 import { startingEstimate, type Source } from '@/domain/scores/sources';
 import { judgeBy } from '@/domain/scores/verdict';
 import { useNav } from '@/hooks/use-nav';
 import { useStudy } from '@/store/hooks';
 import { radius, space } from '@/theme/metrics';
 import { createStyles, useTheme } from '@/theme/use-theme';
+import type { LineScoreDef } from '@/types/scores';
 
 import { useTarget } from '../scores/use-target';
 
-const DOT = 12;
+function caption(source: Source | undefined, line: LineScoreDef): string {
+  if (source?.kind === 'sheet') return 'your real score';
+  if (source?.kind === 'exam') return `practice estimate, Form ${source.exam.formId}`;
+  return `practice estimate${source && isEarlyRead([line], source.estimate, scales) ? ', early read' : ''}`;
+}
 
 /** Where the user started, where they are and where they aim, on the score that matters most. */
 export function GoalTrack({ source }: { source: Source | undefined }): ReactNode {
@@ -26,11 +32,22 @@ export function GoalTrack({ source }: { source: Source | undefined }): ReactNode
   const checks = source ? judgeBy(source.estimate, scales)(goal.routes).checks : [];
   const { line, min } =
     checks.find(({ shortBy }) => shortBy > 0) ?? checks[0] ?? goal.routes[0]?.[0] ?? floor;
+  const now = source && scoreOn(line, source.estimate, scales);
   const stops = [
-    { name: 'Start', score: first && scoreOn(line, first, scales), color: banner.text },
-    { name: 'Now', score: source && scoreOn(line, source.estimate, scales), color: banner.mark },
-    { name: 'Goal', score: min, color: banner.text },
-  ];
+    {
+      name: 'Start',
+      score: first && scoreOn(line, first, scales),
+      color: banner.text,
+      icon: 'ellipse',
+    },
+    { name: 'Now', score: now, color: banner.mark, icon: 'ellipse' },
+    {
+      name: 'Goal',
+      score: min,
+      color: banner.text,
+      icon: (now ?? 0) >= min ? 'checkmark-circle' : 'flag',
+    },
+  ] as const;
   return (
     <Pressable
       role="button"
@@ -39,20 +56,16 @@ export function GoalTrack({ source }: { source: Source | undefined }): ReactNode
     >
       <Text variant="caption" color={banner.soft} center>
         {line.code}
-        {goal.job && ` for ${goal.job.code}`} ·{' '}
-        {source?.kind === 'sheet' ? 'real scores' : 'practice estimate'}
+        {goal.job && ` for ${goal.job.code}`} · {caption(source, line)}
       </Text>
       <Row gap="none" top>
-        <View style={styles.rail} />
-        {stops.map(({ name, score, color }) => (
-          <Column key={name} gap="xs" center grow>
-            <View
-              style={[
-                styles.dot,
-                { borderColor: color },
-                name !== 'Goal' && { backgroundColor: color },
-              ]}
-            />
+        {stops.map(({ name, score, color, icon }) => (
+          <Column key={name} gap="none" center grow>
+            <Row gap="xs" style={styles.stop}>
+              <View style={[styles.rail, name === 'Start' && styles.end]} />
+              <Icon name={icon} size={16} color={color} />
+              <View style={[styles.rail, name === 'Goal' && styles.end]} />
+            </Row>
             <Text variant="label" color={banner.soft} center>
               {name}{' '}
               <Text variant="heading" color={color}>
@@ -75,20 +88,7 @@ const useStyles = createStyles(({ banner }) => ({
     backgroundColor: banner.well,
   },
   pressed: { opacity: 0.8 },
-  rail: {
-    position: 'absolute',
-    top: DOT / 2 - 1,
-    left: '17%',
-    right: '17%',
-    height: 2,
-    opacity: 0.4,
-    backgroundColor: banner.text,
-  },
-  dot: {
-    width: DOT,
-    height: DOT,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    backgroundColor: banner.gradient[1],
-  },
+  stop: { alignSelf: 'stretch' },
+  rail: { flex: 1, height: 2, opacity: 0.4, backgroundColor: banner.text },
+  end: { opacity: 0 },
 }));

@@ -14,7 +14,7 @@ export function StreakPill(): ReactNode {
   return (
     <Row accessible gap="xs" style={styles.pill}>
       <Icon name={streak > 0 ? 'flame' : 'flame-outline'} size={18} tone="WK" />
-      <Text variant="label" tone="WK">
+      <Text variant="label" tone="WK" maxFontSizeMultiplier={1.3}>
         {streak} day streak
       </Text>
     </Row>

@@ -21,8 +21,8 @@ export interface JobFilter {
 const REACHES: [Reach, string][] = [
   ['all', 'All'],
   ['open', 'Open'],
-  ['close', 'Close'],
   ['short', 'Short'],
+  ['close', 'Close call'],
 ];
 const ALL_FIELDS = { value: undefined, label: 'All fields' };
 

@@ -28,7 +28,7 @@ export function TimedExit({ session: { id, mode, status }, result }: Props): Rea
   };
   const loss =
     mode === 'exam'
-      ? 'A discarded exam records nothing.'
+      ? 'At zero it submits itself, with blanks wrong. A discarded exam records nothing.'
       : 'If you discard it, your answers so far still count as practice.';
   return (
     <Dialog

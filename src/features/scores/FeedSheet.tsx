@@ -32,7 +32,10 @@ export function FeedSheet({ title, lines, estimate, onClose, children }: Props):
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="Drill these" onPress={drill} />}>
       {children}
-      <Section title="Subtests that feed it" hint="Heaviest first, with your accuracy on each.">
+      <Section
+        title="Subtests that feed it"
+        hint={`Heaviest first, with ${estimate?.band === 0 ? 'the accuracy that your real score suggests' : 'your accuracy on each'}.`}
+      >
         {subtests.map(({ domain, share }) => {
           const accuracy = estimate && shownAccuracy(domain, estimate);
           return (

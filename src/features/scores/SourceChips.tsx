@@ -12,7 +12,10 @@ const NAMES: Record<Source['kind'], string> = {
 
 export function SourceChips({ sources, source }: { sources: Source[]; source: Source }): ReactNode {
   const { showSource } = useActions();
-  const options = sources.map(({ kind }) => ({ value: kind, label: NAMES[kind] }));
+  const options = sources
+    .map(({ kind }) => kind)
+    .sort()
+    .map((kind) => ({ value: kind, label: NAMES[kind] }));
   return (
     sources.length > 1 && (
       <Chips label="Scores from" options={options} value={source.kind} onChange={showSource} />

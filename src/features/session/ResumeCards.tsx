@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ActionCard } from '@/components/ActionCard';
 import { Dialog } from '@/components/Dialog';
 import { bank } from '@/content/bank';
+import { isStep } from '@/domain/coach/todays-step';
 import { resumable } from '@/domain/study/access';
 import { useNav } from '@/hooks/use-nav';
 import { useActions, useStudy } from '@/store/hooks';
@@ -11,11 +12,8 @@ import type { Session } from '@/types/study';
 import { ContinueExamCard } from '../exam/ContinueExamCard';
 import { MODE_NAMES, roomOf } from './modes';
 
-function ResumeCard({
-  session: { id, mode, currentIndex, questionIds },
-}: {
-  session: Session;
-}): ReactNode {
+function ResumeCard({ session }: { session: Session }): ReactNode {
+  const { id, mode, currentIndex, questionIds } = session;
   const nav = useNav();
   const { abandon } = useActions();
   const [asking, setAsking] = useState(false);
@@ -24,6 +22,7 @@ function ResumeCard({
       <ActionCard
         icon="play-forward"
         tone="selected"
+        overline={isStep(session) ? 'Today’s step' : undefined}
         title="Resume"
         detail={`${MODE_NAMES[mode]} · question ${currentIndex + 1} of ${questionIds.length}`}
         onPress={() => nav.navigate(roomOf(mode), { sessionId: id })}
