@@ -18,6 +18,7 @@ const TAKES: Record<string, number> = {
   'AO-052': 2,
   'AO-056': 2,
   'AO-057': 2,
+  'AO-058': 2,
   'AO-071': 2,
   'AO-075': 2,
 };

@@ -6,12 +6,15 @@ import { withArticle } from '@/content/figures/AO/words';
 import type { Pair } from './layout';
 
 interface Handedness {
-  /** The feature to hold still, and where: "its opening points up". */
+  /** The feature to hold still, and where: "its opening at the top". */
   held: string;
   feature: string;
   side: string;
   otherSide: string;
 }
+
+/** Long features need a direction: one that is only "at the top" could be lying across it. */
+const LONG_FEATURES = ['long arm', 'pole', 'handle'];
 
 /** The test that tells a lopsided shape from its mirror image. */
 function handedness(shape: string): Handedness {
@@ -19,8 +22,9 @@ function handedness(shape: string): Handedness {
   if (!anchor || !telltale) throw new Error(`The ${shape} is not lopsided, so a flip cannot show`);
   const up = Math.abs(signedAngle(anchor[1] * 30)) < 90;
   const clockwise = signedAngle((telltale[1] - anchor[1]) * 30) > 0;
+  const [direction, end] = up ? ['pointing up', 'at the top'] : ['pointing down', 'at the bottom'];
   return {
-    held: `its ${anchor[0]} at the ${up ? 'top' : 'bottom'}`,
+    held: `its ${anchor[0]} ${LONG_FEATURES.includes(anchor[0]) ? direction : end}`,
     feature: telltale[0],
     side: up === clockwise ? 'right' : 'left',
     otherSide: up === clockwise ? 'left' : 'right',

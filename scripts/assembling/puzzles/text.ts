@@ -24,7 +24,8 @@ function explanation(plan: PuzzlePlan, key: Outline[], telltales: Outline[]): st
   const rest = key.filter((piece) => !telltales.includes(piece)).map(pieceName);
   const filler =
     rest.length === 1 ? `remaining ${rest[0]} fills` : `other ${spelled(rest.length)} pieces fill`;
-  return `${idea(plan, key.length)} Only one picture holds both ${first} and ${second}. The ${filler} the rest of the ${plan.whole}.`;
+  const whole = key.map(pieceName).includes(plan.whole) ? 'figure' : plan.whole;
+  return `${idea(plan, key.length)} Only one picture holds both ${first} and ${second}. The ${filler} the rest of the ${whole}.`;
 }
 
 /** The teaching for four crossed pictures, or nothing unless two nameable pieces settle the answer. */
