@@ -1,5 +1,15 @@
 import { expect } from '@playwright/test';
 
+/** Waits until the page has stopped changing, so that what is drawn late is checked too. */
+export function settled(page) {
+  return page.evaluate(async () => {
+    for (let before; before !== document.body.innerHTML;) {
+      before = document.body.innerHTML;
+      await scheduler.postTask(() => undefined, { priority: 'background', delay: 80 });
+    }
+  });
+}
+
 /** Text that is cut off or runs off the side, sideways scrolling, and targets too small for a thumb. */
 export function layoutFaults(page) {
   return page.evaluate(() => {

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './driver';
-import { enlargeText, layoutFaults } from './layout';
+import { enlargeText, layoutFaults, settled } from './layout';
 import { TOURS } from './tours';
 
 const PHONE = { width: 390, height: 844 };
@@ -38,9 +38,7 @@ for (const [device, { viewport, colorScheme = 'light', axe, textScale }] of Obje
         if (textScale) await enlargeText(page, textScale);
         await tour(app, async (name) => {
           await expect(app.role('heading').first()).toBeVisible();
-          await page.evaluate(
-            () => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 50))),
-          );
+          await settled(page);
           await page.screenshot({ path: `out/screens/${device}/${name}.png` });
           expect.soft(await layoutFaults(page), name).toEqual([]);
           if (axe) expect.soft(await axeFaults(page), name).toEqual([]);

@@ -67,8 +67,12 @@ export const TOURS = {
     await app.pick('Navy');
     await app.tap('Done');
     await stop('home-done');
+    await app.tab('Progress');
+    await stop('progress-first-day');
     await app.tab('Scores');
     await stop('scores-early');
+    await app.button('Show all').scrollIntoViewIfNeeded();
+    await stop('navy-sums');
     await app.tap('Enter real scores');
     await app.fill('AR', '140');
     await app.tap('Save scores');
@@ -163,6 +167,8 @@ export const TOURS = {
     await app.open(sampleMonth(START));
     await app.tab('Scores');
     await stop('scores');
+    await app.button(/^GM \d+/).scrollIntoViewIfNeeded();
+    await stop('line-scores');
     for (const [name, opener, closer] of [
       ['line-sheet', /^GT \d+/, 'Close'],
       ['job-sheet', '17C', 'Close'],
