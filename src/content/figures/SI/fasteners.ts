@@ -32,7 +32,7 @@ export const fastenerFigures: FigureSet = {
     ),
   'carriage-bolt': () =>
     figure(
-      'A bolt with a smooth, domed head and a short square section just under the head. Its threaded end is blunt.',
+      'A fastener with a smooth, domed head and a short square section just under the head. Its threaded end is blunt.',
       100,
       [group(carriageBolt(), { at: [70, 50], turn: -90, scale: 1.65 })],
     ),

@@ -79,14 +79,14 @@ export const jointFigures: FigureSet = {
     ),
   'framed-wall': () =>
     figure(
-      'Wall framing around a window. Part 1 is a thin piece across the bottom of the opening. Part 2 is a deep piece across the top of the opening. Part 3 is a full-height upright. Part 4 runs along the floor.',
+      'Wall framing around a window. Part 1 is a thin piece across the bottom of the opening. Part 2 is a deep piece across the top of the opening. Part 3 is a full-height upright. Part 4 runs along the top of the whole wall.',
       188,
       [
         ...framedWall(),
         callout([126, 82], [126, 55], '2'),
         callout([154, 103], [154, 127.5], '1'),
         callout([14, 70], [37.5, 88], '3'),
-        callout([265, 150], [228, 173.5], '4'),
+        callout([265, 42], [228, 19], '4'),
       ],
     ),
   'wood-joints': () =>
