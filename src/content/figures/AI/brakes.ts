@@ -1,8 +1,7 @@
 import type { FigureSet, Point, Shape } from '@/types/figure';
 
-import { callout } from '../kit/marks';
-import { arc, circle, figure, group, label, path, polar, rect, xy } from '../kit/shapes';
-import { partName, roundedRect } from './parts';
+import { callout, partName } from '../kit/marks';
+import { arc, circle, figure, group, label, path, polar, rect, rounded, xy } from '../kit/shapes';
 
 const HUB: Point = [0, 0];
 
@@ -62,7 +61,7 @@ function drumBrake(at: Point, scale: number): Shape {
         path(band(57, 65, from + 8, to - 8), { fill: 'warmWash', weight: 1.5 }),
         path(band(44, 57, from, to), { fill: 'shade' }),
       ]),
-      roundedRect([-18, -57], 36, 19, 4, { fill: 'coolWash' }),
+      rounded([-18, -57], 36, 19, 4, { fill: 'coolWash' }),
       path('M-11 -57v19M11 -57v19', { weight: 1.25 }),
       returnSpring(-29, 41),
       returnSpring(33, 38),

@@ -1,8 +1,19 @@
 import type { FigureSet, Point, Shape } from '@/types/figure';
 
-import { arrow, callout } from '../kit/marks';
-import { circle, ellipse, figure, group, label, path, polar, rect, xy } from '../kit/shapes';
-import { partName, roundedRect, tube } from './parts';
+import { arrow, callout, partName } from '../kit/marks';
+import {
+  circle,
+  ellipse,
+  figure,
+  group,
+  label,
+  path,
+  polar,
+  rect,
+  rounded,
+  xy,
+} from '../kit/shapes';
+import { tube } from './tube';
 
 const PUMP: Point = [116, 128];
 const TANK = 12;
@@ -12,7 +23,7 @@ function finnedCore([x, y]: Point, width: number, height: number): Shape {
   const finned = height - 2 * TANK;
   const fins = `m0 ${FIN_PITCH}h${width}m${-width} 0`.repeat(finned / FIN_PITCH - 1);
   return group([
-    roundedRect([x, y], width, height, 4, { fill: 'shade' }),
+    rounded([x, y], width, height, 4, { fill: 'shade' }),
     path(`M${xy([x, y + TANK])}${fins}`, { stroke: 'soft', weight: 1.25 }),
     rect([x, y + TANK], width, finned),
   ]);
@@ -34,8 +45,8 @@ function coolingSystem(): Shape {
     finnedCore([14, 35], 30, 114),
     rect([23, 29], 12, 6, { fill: 'soft', weight: 1.5 }),
     ...[78, 106].map((y) => ellipse([57, y], 4, 13, { fill: 'shade', weight: 1.5 })),
-    roundedRect([53, 87], 16, 10, 3, { fill: 'soft', weight: 1.5 }),
-    roundedRect([116, 70], 92, 76, 6, { fill: 'shade' }),
+    rounded([53, 87], 16, 10, 3, { fill: 'soft', weight: 1.5 }),
+    rounded([116, 70], 92, 76, 6, { fill: 'shade' }),
     label([166, 104], 'Engine', { size: 13 }),
     path('M120 80V62a14 12 0 0 1 28 0V80Z', { fill: 'warmWash' }),
     path('M121 63H147M128 63L131 57H137L140 63Z', { fill: 'soft', weight: 1.5 }),

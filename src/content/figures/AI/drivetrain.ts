@@ -1,8 +1,7 @@
 import type { FigureSet, Shape } from '@/types/figure';
 
-import { callout } from '../kit/marks';
-import { circle, figure, group, label, path, rect } from '../kit/shapes';
-import { partName, roundedRect } from './parts';
+import { callout, partName } from '../kit/marks';
+import { circle, figure, group, label, path, rect, rounded } from '../kit/shapes';
 
 function universalJoint(x: number): Shape {
   return group([
@@ -15,12 +14,10 @@ function rearWheelDrive(): Shape {
   return group([
     path('M32 68L44 44L56 68M32 112L44 136L56 112', { stroke: 'soft' }),
     rect([232, 42], 8, 96, { fill: 'shade' }),
-    ...[20, 212].flatMap((x) =>
-      [24, 136].map((y) => roundedRect([x, y], 48, 20, 6, { fill: 'soft' })),
-    ),
+    ...[20, 212].flatMap((x) => [24, 136].map((y) => rounded([x, y], 48, 20, 6, { fill: 'soft' }))),
     rect([124, 86], 98, 8, { fill: 'shade' }),
     path('M74 70L92 78H116L128 84V96L116 102H92L74 110Z', { fill: 'coolWash' }),
-    roundedRect([12, 66], 62, 48, 5, { fill: 'shade' }),
+    rounded([12, 66], 62, 48, 5, { fill: 'shade' }),
     label([43, 90], 'Engine', { size: 13 }),
     path('M214 84L227 75A17.5 17.5 0 1 1 227 105L214 96Z', { fill: 'coolWash' }),
     universalJoint(137),

@@ -1,9 +1,8 @@
 import type { FigureSet, Shape } from '@/types/figure';
 
 import { cylinderCutaway } from '../kit/engine';
-import { arrow, callout } from '../kit/marks';
+import { arrow, callout, caption, partName } from '../kit/marks';
 import { figure, group, label, path, rect } from '../kit/shapes';
-import { caption, partName } from './parts';
 
 const BASELINE = 132;
 

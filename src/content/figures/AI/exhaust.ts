@@ -1,8 +1,8 @@
 import type { FigureSet, Shape } from '@/types/figure';
 
-import { arrow, callout } from '../kit/marks';
-import { figure, group, label, path, rect } from '../kit/shapes';
-import { partName, roundedRect, tube } from './parts';
+import { arrow, callout, partName } from '../kit/marks';
+import { figure, group, label, path, rect, rounded } from '../kit/shapes';
+import { tube } from './tube';
 
 function exhaustSystem(): Shape {
   return group([
@@ -11,11 +11,11 @@ function exhaustSystem(): Shape {
       'warmWash',
       7,
     ),
-    roundedRect([6, 12], 82, 44, 5, { fill: 'shade' }),
+    rounded([6, 12], 82, 44, 5, { fill: 'shade' }),
     label([47, 34], 'Engine', { size: 13 }),
     path('M88 95L99 87H129L140 95V105L129 113H99L88 105Z', { fill: 'shade' }),
     path('M102 94H126M102 100H126M102 106H126', { stroke: 'soft', weight: 1.25 }),
-    roundedRect([168, 81], 62, 38, 9, { fill: 'shade' }),
+    rounded([168, 81], 62, 38, 9, { fill: 'shade' }),
     path('M177 82V118M221 82V118', { stroke: 'soft', weight: 1.25 }),
     arrow([265, 115], [276, 130]),
   ]);

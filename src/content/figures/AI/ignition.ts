@@ -1,8 +1,7 @@
 import type { FigureSet, Paint, Point, Shape } from '@/types/figure';
 
-import { arrow, callout } from '../kit/marks';
-import { figure, group, label, path, rect } from '../kit/shapes';
-import { caption, roundedRect } from './parts';
+import { arrow, callout, caption } from '../kit/marks';
+import { figure, group, label, path, rect, rounded } from '../kit/shapes';
 
 function sparkPlug(): Shape {
   const ribs = (step: number): string => `q${step / 2} ${-step / 2} ${step} 0`.repeat(4);
@@ -22,10 +21,7 @@ function sparkPlug(): Shape {
 }
 
 function unit([x, y]: Point, name: string, fill: Paint = 'shade'): Shape {
-  return group([
-    roundedRect([x - 42, y - 14], 84, 28, 5, { fill }),
-    label([x, y], name, { size: 13 }),
-  ]);
+  return group([rounded([x - 42, y - 14], 84, 28, 5, { fill }), label([x, y], name, { size: 13 })]);
 }
 
 export const ignitionFigures: FigureSet = {

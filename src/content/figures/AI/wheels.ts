@@ -1,8 +1,7 @@
 import type { FigureSet, Pen, Point, Shape } from '@/types/figure';
 
-import { arrow, ground } from '../kit/marks';
-import { circle, figure, group, label, path } from '../kit/shapes';
-import { caption, partName, roundedRect } from './parts';
+import { arrow, caption, ground, partName } from '../kit/marks';
+import { circle, figure, group, label, path, rounded } from '../kit/shapes';
 
 const GUIDE: Pen = { stroke: 'soft', weight: 1.5, dashed: true };
 const AXIS: Pen = { stroke: 'warm', weight: 2 };
@@ -11,7 +10,7 @@ const AXIS: Pen = { stroke: 'warm', weight: 2 };
 function angledTire(at: Point, turn: number): Shape {
   const tire = group(
     [
-      roundedRect([-14, -38], 28, 76, 9, { fill: 'shade' }),
+      rounded([-14, -38], 28, 76, 9, { fill: 'shade' }),
       path('M-7 -33V33M7 -33V33', { stroke: 'soft', weight: 1.25 }),
       path('M0 -64V38', AXIS),
     ],
@@ -23,7 +22,7 @@ function angledTire(at: Point, turn: number): Shape {
 function edgeWornTread(): Shape {
   const groove = (x: number): string => `M${x} 14${'l5 7l-5 7'.repeat(9)}`;
   return group([
-    roundedRect([88, 8], 104, 138, 22, { fill: 'shade' }),
+    rounded([88, 8], 104, 138, 22, { fill: 'shade' }),
     path([119, 131, 144, 156].map(groove).join(''), { weight: 3 }),
     path('M105 24V130M175 24V130', { stroke: 'soft', weight: 1, dashed: true }),
   ]);

@@ -1,8 +1,7 @@
 import type { FigureSet, Point, Shape } from '@/types/figure';
 
-import { arrow, ground } from '../kit/marks';
+import { arrow, ground, partName } from '../kit/marks';
 import { circle, ellipse, figure, group, label, line, path, polar, rect } from '../kit/shapes';
-import { nameTag } from './name-tag';
 
 const EARTH_CENTER: Point = [94, 92];
 const SUN: Point = [140, 70];
@@ -49,7 +48,7 @@ export const earthScienceFigures: FigureSet = {
         label([32, 96], '2', { size: 16 }),
         label([32, 147], '3', { size: 16 }),
         label([113, 111], 'X', { size: 16 }),
-        nameTag([222, 44], [185, 56], 'Pebbles'),
+        partName('Pebbles', [185, 56], [218, 44], 'right'),
         label([222, 60], 'of X', { anchor: 'start', size: 13 }),
       ],
     ),
@@ -61,10 +60,10 @@ export const earthScienceFigures: FigureSet = {
         circle(EARTH_CENTER, 84, { fill: 'warmWash', weight: 3.5 }),
         circle(EARTH_CENTER, 46, { fill: 'shade', weight: 1.5 }),
         circle(EARTH_CENTER, 16, { fill: 'paper', weight: 1.5 }),
-        nameTag([202, 24], polar(EARTH_CENTER, 84, -54), 'Crust'),
-        nameTag([202, 60], [150, 60], 'Mantle'),
-        nameTag([202, 96], [126, 90], 'Outer core'),
-        nameTag([202, 134], [97, 96], 'Inner core'),
+        partName('Crust', polar(EARTH_CENTER, 84, -54), [198, 24], 'right'),
+        partName('Mantle', [150, 60], [198, 60], 'right'),
+        partName('Outer core', [126, 90], [198, 96], 'right'),
+        partName('Inner core', [97, 96], [198, 134], 'right'),
       ],
     ),
   'cold-front': () =>

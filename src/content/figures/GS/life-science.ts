@@ -1,8 +1,7 @@
 import type { FigureSet, Point, Shape } from '@/types/figure';
 
-import { arrow } from '../kit/marks';
+import { arrow, partName } from '../kit/marks';
 import { circle, ellipse, figure, group, label, path } from '../kit/shapes';
-import { nameTag } from './name-tag';
 
 function chamberName([x, y]: Point, side: string, chamber: string): Shape {
   return group([label([x, y - 7], side, { size: 13 }), label([x, y + 8], chamber, { size: 13 })]);
@@ -80,12 +79,12 @@ export const lifeScienceFigures: FigureSet = {
         chloroplast([48, 152], 12),
         mitochondrion([92, 32], 15),
         mitochondrion([112, 153], -12),
-        nameTag([184, 16], [151, 19], 'Cell wall'),
-        nameTag([184, 44], [155, 44], 'Membrane'),
-        nameTag([184, 72], [133, 69], 'Nucleus'),
-        nameTag([184, 100], [84, 100], 'Vacuole'),
-        nameTag([184, 128], [143, 126], 'Chloroplast'),
-        nameTag([184, 156], [126, 151], 'Mitochondrion'),
+        partName('Cell wall', [151, 19], [180, 16], 'right'),
+        partName('Membrane', [155, 44], [180, 44], 'right'),
+        partName('Nucleus', [133, 69], [180, 72], 'right'),
+        partName('Vacuole', [84, 100], [180, 100], 'right'),
+        partName('Chloroplast', [143, 126], [180, 128], 'right'),
+        partName('Mitochondrion', [126, 151], [180, 156], 'right'),
       ],
     ),
   'energy-pyramid': () =>

@@ -1,9 +1,8 @@
 import type { FigureSet, Point, Shape } from '@/types/figure';
 
-import { arrow, callout, dimension, ground } from '../kit/marks';
+import { arrow, callout, dimension, ground, partName } from '../kit/marks';
 import { circle, figure, group, label, path, polar, rect } from '../kit/shapes';
 import { sine, trace } from '../kit/waves';
-import { nameTag } from './name-tag';
 
 const NUCLEUS: Point = [88, 86];
 
@@ -32,9 +31,9 @@ export const physicalScienceFigures: FigureSet = {
         electron(50, 100),
         electron(50, 280),
         electron(78, -45),
-        nameTag([194, 31], [152, 31], 'Electron (−)'),
-        nameTag([194, 80], [115, 80], 'Proton (+)'),
-        nameTag([194, 128], polar(NUCLEUS, 28, 38), 'Neutron (0)'),
+        partName('Electron (−)', [152, 31], [190, 31], 'right'),
+        partName('Proton (+)', [115, 80], [190, 80], 'right'),
+        partName('Neutron (0)', polar(NUCLEUS, 28, 38), [190, 128], 'right'),
       ],
     ),
   'coaster-track': () =>

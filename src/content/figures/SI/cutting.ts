@@ -1,8 +1,8 @@
 import type { FigureSet } from '@/types/figure';
 
 import { backsaw, benchPlane, copingSaw, hacksaw, handsaw } from '../kit/cutting-tools';
+import { caption } from '../kit/marks';
 import { figure, group } from '../kit/shapes';
-import { caption } from '../kit/tools';
 
 export const cuttingFigures: FigureSet = {
   hacksaw: () =>

@@ -1,8 +1,9 @@
 import type { FigureSet, Point, Shape } from '@/types/figure';
 
 import { handTap, holeSaw, spadeBit, threadingDie, twistBit } from '../kit/drilling-tools';
+import { caption } from '../kit/marks';
 import { figure, group, path, rect } from '../kit/shapes';
-import { DETAIL, STEEL, caption, numeral, teeth } from '../kit/tools';
+import { DETAIL, STEEL, numeral, teeth } from '../kit/tools';
 
 /** The metal left around a countersunk, a blind, a tapped and a counterbored hole. */
 const HOLE_SECTIONS = [

@@ -9,8 +9,9 @@ import {
   screwHead,
   woodScrew,
 } from '../kit/hardware';
+import { caption } from '../kit/marks';
 import { figure, group } from '../kit/shapes';
-import { caption, numeral } from '../kit/tools';
+import { numeral } from '../kit/tools';
 
 const DRIVES: Drive[] = ['star', 'hex', 'phillips', 'square'];
 

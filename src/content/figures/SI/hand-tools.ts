@@ -9,8 +9,9 @@ import {
   openEndWrench,
   pipeWrench,
 } from '../kit/hand-tools';
+import { caption } from '../kit/marks';
 import { figure, group } from '../kit/shapes';
-import { caption, numeral } from '../kit/tools';
+import { numeral } from '../kit/tools';
 
 const WRENCHES = [
   { name: 'Open-end', draw: openEndWrench },

@@ -1,8 +1,8 @@
 import type { FigureSet, Pen, Shape } from '@/types/figure';
 
-import { arrow, callout } from '../kit/marks';
+import { arrow, callout, caption } from '../kit/marks';
 import { figure, group, path, rect } from '../kit/shapes';
-import { DETAIL, GRIP, STEEL, WOOD, caption } from '../kit/tools';
+import { DETAIL, GRIP, STEEL, WOOD } from '../kit/tools';
 
 const LUMBER: Pen = { ...WOOD, weight: 1.5 };
 const BEAD: Pen = { fill: 'warm', stroke: 'warm', weight: 1 };

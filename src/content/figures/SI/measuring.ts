@@ -1,5 +1,6 @@
 import type { FigureSet } from '@/types/figure';
 
+import { caption, partName } from '../kit/marks';
 import {
   combinationSquare,
   inchRule,
@@ -9,7 +10,7 @@ import {
   spiritLevel,
 } from '../kit/measuring-tools';
 import { figure, group, rect } from '../kit/shapes';
-import { WOOD, caption, partName } from '../kit/tools';
+import { WOOD } from '../kit/tools';
 
 const INCH = 80;
 const RULE_START = 12;
@@ -54,11 +55,11 @@ export const measuringFigures: FigureSet = {
       148,
       [
         group(micrometer(), { at: [0, 40] }),
-        partName([36, 18], [39, 60], 'Anvil'),
-        partName([88, 18], [88, 60], 'Spindle'),
-        partName([160, 106], [154, 66], 'Sleeve'),
-        partName([198, 18], [198, 58], 'Thimble'),
-        partName([248, 106], [257, 66], 'Ratchet'),
+        partName('Anvil', [39, 60], [36, 28], 'above'),
+        partName('Spindle', [88, 60], [88, 28], 'above'),
+        partName('Sleeve', [154, 66], [160, 96], 'below'),
+        partName('Thimble', [198, 58], [198, 28], 'above'),
+        partName('Ratchet', [257, 66], [248, 96], 'below'),
       ],
     ),
 };

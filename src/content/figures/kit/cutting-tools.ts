@@ -1,7 +1,7 @@
 import type { Shape } from '@/types/figure';
 
-import { circle, group, path, rect } from './shapes';
-import { DETAIL, EDGED, GRIP, HOLE, STEEL, WOOD, rounded, teeth, thumbNut } from './tools';
+import { circle, group, path, rect, rounded } from './shapes';
+import { DETAIL, EDGED, GRIP, HOLE, STEEL, WOOD, teeth, thumbNut } from './tools';
 
 export function hacksaw(): Shape[] {
   return [

@@ -1,7 +1,7 @@
 import type { Shape } from '@/types/figure';
 
-import { circle, group, path, polar, rect } from './shapes';
-import { DETAIL, EDGED, GRIP, HOLE, STEEL, repeat, rounded, teeth } from './tools';
+import { circle, group, path, polar, rect, rounded } from './shapes';
+import { DETAIL, EDGED, GRIP, HOLE, STEEL, repeat, teeth } from './tools';
 
 /** Each bit hangs point down from the origin and is about 120 long. */
 export function twistBit(): Shape[] {

@@ -1,7 +1,7 @@
 import type { Pen, Shape } from '@/types/figure';
 
-import { circle, group, path, polar, polygon } from './shapes';
-import { DETAIL, EDGED, GRIP, HOLE, STEEL, WOOD, repeat, rounded, teeth, thumbNut } from './tools';
+import { circle, group, path, polar, polygon, rounded } from './shapes';
+import { DETAIL, EDGED, GRIP, HOLE, STEEL, WOOD, repeat, teeth, thumbNut } from './tools';
 
 export function ballPeenHammer(): Shape[] {
   return [

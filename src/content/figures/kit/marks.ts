@@ -62,3 +62,27 @@ export function ground(from: Point, to: Point): Shape {
   });
   return group([...hatches, line([from, to])]);
 }
+
+export function caption(at: Point, text: string): Shape {
+  return label(at, text, { size: 13 });
+}
+
+type Side = 'left' | 'right' | 'above' | 'below';
+
+const NAME_OFFSETS: Record<Side, Point> = {
+  left: [-4, 0],
+  right: [4, 0],
+  above: [0, -10],
+  below: [0, 10],
+};
+
+/** A leader from a part to `end`, with the part's name on the given side of that end. */
+export function partName(name: string, part: Point, end: Point, side: Side): Shape {
+  const [dx, dy] = NAME_OFFSETS[side];
+  const edge = dx < 0 ? 'end' : 'start';
+  return group([
+    line([part, end], { stroke: 'cool', weight: 1.5 }),
+    dot(part, 'cool'),
+    label([end[0] + dx, end[1] + dy], name, { anchor: dx === 0 ? 'middle' : edge, size: 13 }),
+  ]);
+}

@@ -1,18 +1,8 @@
 import type { Shape } from '@/types/figure';
 
-import { circle, ellipse, group, label, path, rect } from './shapes';
-import {
-  DETAIL,
-  EDGED,
-  GRIP,
-  HOLE,
-  STEEL,
-  WOOD,
-  caption,
-  repeat,
-  rounded,
-  thumbNut,
-} from './tools';
+import { caption } from './marks';
+import { circle, ellipse, group, label, path, rect, rounded } from './shapes';
+import { DETAIL, EDGED, GRIP, HOLE, STEEL, WOOD, repeat, thumbNut } from './tools';
 
 const TICK = { weight: 1.25 };
 

@@ -42,6 +42,16 @@ export function rect([x, y]: Point, width: number, height: number, pen?: Pen): S
   return path(`M${xy([x, y])}h${width}v${height}h${-width}Z`, pen);
 }
 
+export function rounded([x, y]: Point, width: number, height: number, r: number, pen?: Pen): Shape {
+  const corner = `a${r} ${r} 0 0 1 `;
+  const [across, down] = [width - 2 * r, height - 2 * r];
+  return path(
+    `M${x + r} ${y}h${across}${corner}${r} ${r}v${down}${corner}${-r} ${r}` +
+      `h${-across}${corner}${-r} ${-r}v${-down}${corner}${r} ${-r}Z`,
+    pen,
+  );
+}
+
 export function ellipse([x, y]: Point, rx: number, ry: number, pen?: Pen): Shape {
   const half = `A${rx} ${ry} 0 0 1 `;
   return path(`M${xy([x - rx, y])}${half}${xy([x + rx, y])}${half}${xy([x - rx, y])}Z`, pen);

@@ -1,7 +1,6 @@
 import type { Pen, Point, Shape } from '@/types/figure';
 
-import { dot } from './marks';
-import { group, heading, label, line, path, polar, xy } from './shapes';
+import { group, heading, label, path, polar, rounded, xy } from './shapes';
 
 export const STEEL: Pen = { fill: 'shade' };
 export const WOOD: Pen = { fill: 'warmWash' };
@@ -27,16 +26,6 @@ export function teeth(from: Point, to: Point, count: number, depth: number, lean
   return `L${[...points.flat(), to].map(xy).join('L')}`;
 }
 
-export function rounded([x, y]: Point, width: number, height: number, r: number, pen: Pen): Shape {
-  const corner = `a${r} ${r} 0 0 1 `;
-  const [across, down] = [width - 2 * r, height - 2 * r];
-  return path(
-    `M${x + r} ${y}h${across}${corner}${r} ${r}v${down}${corner}${-r} ${r}` +
-      `h${-across}${corner}${-r} ${-r}v${-down}${corner}${r} ${-r}Z`,
-    pen,
-  );
-}
-
 /** A ridged thumb nut on a level screw, seen from the side. */
 export function thumbNut([x, y]: Point, width: number, height: number): Shape {
   const ridges = Math.round(height / 4.5);
@@ -45,19 +34,6 @@ export function thumbNut([x, y]: Point, width: number, height: number): Shape {
     repeat(ridges - 1, (index) =>
       path(`M${x + 2} ${y + ((index + 1) * height) / ridges}h${width - 4}`, DETAIL),
     ),
-  ]);
-}
-
-export function caption(at: Point, text: string): Shape {
-  return label(at, text, { size: 13 });
-}
-
-/** A name above or below a drawing, with a leader to its part. */
-export function partName([x, y]: Point, part: Point, text: string): Shape {
-  return group([
-    line([[x, y + Math.sign(part[1] - y) * 10], part], { stroke: 'cool', weight: 1.5 }),
-    dot(part, 'cool'),
-    caption([x, y], text),
   ]);
 }
 
