@@ -30,17 +30,27 @@ export function findSession(sessions: Session[], id: string): Session | undefine
   return sessions.findLast((session) => session.id === id);
 }
 
-export function activeSessions(sessions: Session[]): Session[] {
-  return sessions.filter(({ status }) => status === 'active');
+/** Many rules ask for the same few sessions, so a long log is searched once for each version of it. */
+function sessionsWhere(
+  isWanted: (session: Session) => boolean,
+): (sessions: Session[]) => Session[] {
+  const found = new WeakMap<Session[], Session[]>();
+  return (sessions) => {
+    const wanted = found.get(sessions) ?? sessions.filter(isWanted);
+    found.set(sessions, wanted);
+    return [...wanted];
+  };
 }
+
+export const activeSessions = sessionsWhere(({ status }) => status === 'active');
 
 export function activeExam(sessions: Session[]): Session | undefined {
   return activeSessions(sessions).find(({ mode }) => mode === 'exam');
 }
 
-export function submittedExams(sessions: Session[]): Session[] {
-  return sessions.filter(({ mode, status }) => mode === 'exam' && status === 'submitted');
-}
+export const submittedExams = sessionsWhere(
+  ({ mode, status }) => mode === 'exam' && status === 'submitted',
+);
 
 /** Searches back from the latest attempt, and stops once every question has been found. */
 export function attemptsIn(attempts: Attempt[], { id, questionIds }: Session): Attempt[] {
