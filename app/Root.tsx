@@ -1,8 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/Overlay';
@@ -23,29 +22,23 @@ export function Root({ services }: { services: Services }): ReactNode {
   const theme = themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
   useEffect(() => void setBackgroundColorAsync(theme.page), [theme]);
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="auto" />
-        <ThemeContext value={theme}>
-          <ServicesContext value={services}>
-            {store && (
-              <StoreContext value={store}>
-                <Housekeeping />
-                <StorageNotice>
-                  <ErrorBoundary>
-                    <Navigation />
-                    <OverlayHost />
-                  </ErrorBoundary>
-                </StorageNotice>
-              </StoreContext>
-            )}
-          </ServicesContext>
-        </ThemeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      <ThemeContext value={theme}>
+        <ServicesContext value={services}>
+          {store && (
+            <StoreContext value={store}>
+              <Housekeeping />
+              <StorageNotice>
+                <ErrorBoundary>
+                  <Navigation />
+                  <OverlayHost />
+                </ErrorBoundary>
+              </StorageNotice>
+            </StoreContext>
+          )}
+        </ServicesContext>
+      </ThemeContext>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1 },
-});

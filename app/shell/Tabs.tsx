@@ -1,10 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-import { Later } from '@/components/Later';
 import { TabBar } from '@/components/TabBar';
 import { useLayout } from '@/hooks/use-layout';
 import type { TabRoutes } from '@/types/routes';
@@ -21,31 +19,34 @@ if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** After Home has had this long to itself, the other tabs are drawn in spare moments. */
+const LAUNCH_MS = 300;
+
 const TABS = [
-  { name: 'Home', icon: 'home', idleIcon: 'home-outline', Content: () => <HomeTab /> },
+  { name: 'Home', icon: 'home', idleIcon: 'home-outline', screen: () => HomeTab },
   {
     name: 'Practice',
     icon: 'barbell',
     idleIcon: 'barbell-outline',
-    Content: () => <PracticeTab />,
+    screen: () => PracticeTab,
   },
   {
     name: 'Exam',
     icon: 'document-text',
     idleIcon: 'document-text-outline',
-    Content: () => <ExamTab />,
+    screen: () => ExamTab,
   },
   {
     name: 'Scores',
     icon: 'speedometer',
     idleIcon: 'speedometer-outline',
-    Content: () => <ScoresTab />,
+    screen: () => ScoresTab,
   },
   {
     name: 'Progress',
     icon: 'stats-chart',
     idleIcon: 'stats-chart-outline',
-    Content: () => <ProgressTab />,
+    screen: () => ProgressTab,
   },
 ] as const;
 
@@ -53,29 +54,25 @@ function tabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return <TabBar tabs={TABS} current={state.index} onSelect={navigation.navigate} />;
 }
 
-/** The tabs behind the first are drawn in spare moments, so that each is ready when it is tapped. */
-function InSpareTime({ children }: PropsWithChildren): ReactNode {
-  return <Later urgent={useIsFocused()}>{whileFocused({ children })}</Later>;
-}
-
-function tabLayout({ children }: PropsWithChildren): ReactElement {
-  return <InSpareTime>{children}</InSpareTime>;
-}
-
 export function Tabs(): ReactNode {
   const { hasRail } = useLayout();
+  const [launching, setLaunching] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setLaunching(false)), LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      screenLayout={tabLayout}
+      screenLayout={whileFocused}
       screenOptions={{
         headerShown: false,
-        lazy: false,
+        lazy: launching,
         tabBarPosition: hasRail ? 'left' : 'bottom',
       }}
     >
-      {TABS.map(({ name, Content }) => (
-        <Tab.Screen key={name} name={name} component={Content} />
+      {TABS.map(({ name, screen }) => (
+        <Tab.Screen key={name} name={name} getComponent={screen} />
       ))}
     </Tab.Navigator>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -76,18 +77,21 @@ export function Room({
   );
   return (
     <Screen header={header} footer={footer}>
-      <Scroll key={question.id}>
-        <QuestionView
-          question={question}
-          chosen={chosen}
-          graded={graded}
-          onChoose={onChoose}
-          tools={allTools}
-        />
-        {graded && <View style={styles.underSheet} />}
-      </Scroll>
-      <ScratchPad page={question.id} open={padShown} onClose={closePad} />
-      {children}
+      {/* The gesture root is here and not in Root, which spares launch the library's load. */}
+      <GestureHandlerRootView>
+        <Scroll key={question.id}>
+          <QuestionView
+            question={question}
+            chosen={chosen}
+            graded={graded}
+            onChoose={onChoose}
+            tools={allTools}
+          />
+          {graded && <View style={styles.underSheet} />}
+        </Scroll>
+        <ScratchPad page={question.id} open={padShown} onClose={closePad} />
+        {children}
+      </GestureHandlerRootView>
     </Screen>
   );
 }
